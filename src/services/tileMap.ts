@@ -1,0 +1,8 @@
+export interface Coordinate {
+  latitude: number;
+  longitude: number;
+}
+
+export interface TileMapProps {
+  path: Coordinate[];
+}
