@@ -78,3 +78,17 @@ export function clipPeriods<T extends Period>(periods: readonly T[], bounds: Per
   }
   return clipped;
 }
+
+/** Joins overlapping and adjacent periods into ascending, disjoint ones. */
+export function unitePeriods(periods: readonly Period[]): Period[] {
+  const united: Period[] = [];
+  for (const {startTime, endTime} of [...periods].sort((a, b) => a.startTime - b.startTime)) {
+    const last = united.at(-1);
+    if (last && startTime <= last.endTime) {
+      last.endTime = Math.max(last.endTime, endTime);
+    } else {
+      united.push({startTime, endTime});
+    }
+  }
+  return united;
+}

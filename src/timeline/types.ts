@@ -1,5 +1,12 @@
 import type {WordSource} from '../card/activityWord';
-import type {Activity, CardDay, CardRecords, Slot, SpecificCondition} from '../card/types';
+import type {
+  Activity,
+  CardDay,
+  CardIdentification,
+  CardRecords,
+  Slot,
+  SpecificCondition,
+} from '../card/types';
 
 /** Whole minutes since 1970-01-01 00:00 UTC. Fields of this type end in `Time`. */
 export type EpochMinute = number;
@@ -56,10 +63,29 @@ export interface Timeline extends DataBounds {
   runningActivity: Activity | null;
 }
 
-/** Everything that a screen or a report reads about one card holder in one date range. */
+export type RecordKind = 'vehicles' | 'places' | 'positions';
+
+/** What a screen or a report reads about one card holder. Records lie in the requested period. */
 export interface History extends Omit<CardRecords, 'conditions'> {
-  /** Extends beyond the date range as far as the rules need. */
+  /** Extends beyond the requested period as far as the rules need. */
   timeline: Timeline;
   /** The distance recorded for each UTC day of `timeline`, by epoch day. */
   distanceKmByEpochDay: Map<number, number>;
+  /**
+   * The ascending, disjoint periods for which imported files hold each kind of record. A card
+   * keeps far fewer days of records than of activities.
+   */
+  recordCoverage: Record<RecordKind, Period[]>;
+}
+
+/** The person behind one or more cards. The card fields describe the newest card. */
+export interface CardHolder extends CardIdentification {
+  id: string;
+  /** The user's own name for this holder. */
+  label: string | null;
+  generation: 1 | 2;
+  version: 1 | 2;
+  /** From `dataStartTime` to `dataEndTime`; null if no imported file holds a day. */
+  dataPeriod: Period | null;
+  lastImportTime: EpochMinute;
 }
