@@ -50,3 +50,18 @@ export function getWordState(word: number): Readonly<ActivityState> {
 export function getWordMinute(word: number): number {
   return word & MINUTE_MASK;
 }
+
+/** The minutes before `endMinute` that the ascending `words` give an activity other than unknown. */
+export function countKnownMinutes(words: readonly number[], endMinute: number): number {
+  let knownMinutes = 0;
+  let nextMinute = endMinute;
+  for (let index = words.length - 1; index >= 0; index--) {
+    const word = words[index];
+    const minute = word & MINUTE_MASK;
+    if ((word & STATUS_MASK) !== CARD_OUT_MASK) {
+      knownMinutes += nextMinute - minute;
+    }
+    nextMinute = minute;
+  }
+  return knownMinutes;
+}

@@ -97,6 +97,7 @@ export type DamageCause = 'truncatedFile' | 'corruptRecord' | 'implausibleDate';
 
 export interface CardDamage {
   causes: DamageCause[];
+  /** Empty if the damage affects only signatures or files that are not decoded. */
   missingParts: MissingPart[];
 }
 
@@ -116,7 +117,10 @@ export interface DriverCard extends CardRecords {
   identification: CardIdentification;
   /** The time of the download before this one, if the card recorded it. */
   previousDownloadSeconds: EpochSecond | null;
-  /** Ascending and unique by `epochDay`. The last day ends at its last activity word. */
+  /**
+   * Ascending and unique by `epochDay`. The last day ends at its last activity word, unless the
+   * newest record is lost: the last surviving day is then complete.
+   */
   days: CardDay[];
   /** Null if the whole file was read. */
   damage: CardDamage | null;
