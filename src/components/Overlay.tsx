@@ -1,0 +1,73 @@
+import {Portal, PortalProvider} from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import {BackHandler, StyleSheet, View} from 'react-native';
+import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
+
+const FADE_MILLISECONDS = 150;
+
+const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
+
+/** Hosts overlays above `children`, which it hides from screen readers while one is open. */
+export function OverlayProvider({children}: {children: ReactNode}): ReactElement {
+  const [overlayCount, setOverlayCount] = useState(0);
+  return (
+    <SetOverlayCountContext value={setOverlayCount}>
+      <PortalProvider>
+        <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
+          {children}
+        </View>
+      </PortalProvider>
+    </SetOverlayCountContext>
+  );
+}
+
+interface Props {
+  /** Called by Android's back button and by the screen reader's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the whole app, tab bar included, for as long as it is mounted. */
+export function Overlay({onClose, children}: Props): ReactElement {
+  const setOverlayCount = useContext(SetOverlayCountContext);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    setOverlayCount(count => count + 1);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      setOverlayCount(count => count - 1);
+      subscription.remove();
+    };
+  }, [setOverlayCount]);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(FADE_MILLISECONDS)}
+        exiting={FadeOut.duration(FADE_MILLISECONDS)}
+        style={StyleSheet.absoluteFill}>
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});
