@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Tacholine</string>
+    <string name="app_name" translatable="false">Tacholine</string>
 </resources>
