@@ -1,6 +1,6 @@
 <resources>
     <color name="background">#F5F6FA</color>
-    <color name="accent">#2563EB</color>
+    <color name="accent">#1D56D8</color>
     <color name="launcher_background">#152D5E</color>
     <bool name="has_light_background">true</bool>
 </resources>
