@@ -1,0 +1,112 @@
+/** Art. 7: a break of 45 minutes, or 15 and then 30, after at most 4 h 30 min of driving. */
+import {clipPeriods, findFirstIndexEndingAfter, getDuration} from '../timeline/time';
+import type {EpochMinute, Period, Segment} from '../timeline/types';
+import type {ActivityIndex} from './activityIndex';
+import {
+  FIRST_BREAK_PART_MINUTES,
+  FULL_BREAK_MINUTES,
+  MAX_CONTINUOUS_DRIVING_MINUTES,
+  SECOND_BREAK_PART_MINUTES,
+} from './limits';
+import {copyPeriod} from './periods';
+import {findExcessPeriod} from './segmentSums';
+import type {WarningDraft} from './warningDraft';
+
+/** From the first to the last driving minute between two full breaks. */
+export interface DrivingPeriod extends Period {
+  drivingMinutes: number;
+  /** The breaks after `startTime`, the last of which can be `fullBreak`. */
+  breaks: Period[];
+  firstBreakPart: Period | null;
+  /** The break that ended the period; null if the range ends first. */
+  fullBreak: Period | null;
+}
+
+/** Availability is a break only beside a second driver. */
+export function isBreakSegment({activity, isCrew, slot}: Segment): boolean {
+  return (
+    activity === 'break' ||
+    activity === 'unknown' ||
+    (activity === 'availability' && isCrew && slot === 'coDriver')
+  );
+}
+
+export function getRequiredBreakMinutes(firstBreakPart: Period | null): number {
+  return firstBreakPart ? SECOND_BREAK_PART_MINUTES : FULL_BREAK_MINUTES;
+}
+
+/** The end of the last rest of 45 minutes before `time`, where no earlier driving counts. */
+function findScanStartTime({restRuns, range}: ActivityIndex, time: EpochMinute): EpochMinute {
+  let runIndex = findFirstIndexEndingAfter(restRuns, time) - 1;
+  while (runIndex >= 0 && getDuration(restRuns[runIndex]) < FULL_BREAK_MINUTES) {
+    runIndex -= 1;
+  }
+  return runIndex < 0 ? range.startTime : Math.max(range.startTime, restRuns[runIndex].endTime);
+}
+
+/** The driving periods that, with their breaks, overlap `period`, and the one after them. */
+export function findDrivingPeriods(index: ActivityIndex, period: Period): DrivingPeriod[] {
+  const segments = clipPeriods(index.segments, {
+    startTime: findScanStartTime(index, period.startTime),
+    endTime: index.range.endTime,
+  });
+  const drivingPeriods: DrivingPeriod[] = [];
+  let current: DrivingPeriod | null = null;
+  for (let position = 0; position < segments.length; position++) {
+    const segment = segments[position];
+    const {startTime, endTime} = segment;
+    if (segment.activity === 'driving') {
+      if (current === null) {
+        current = {
+          startTime,
+          endTime,
+          drivingMinutes: 0,
+          breaks: [],
+          firstBreakPart: null,
+          fullBreak: null,
+        };
+        drivingPeriods.push(current);
+      }
+      current.endTime = endTime;
+      current.drivingMinutes += endTime - startTime;
+    } else if (current !== null && isBreakSegment(segment)) {
+      while (position + 1 < segments.length && isBreakSegment(segments[position + 1])) {
+        position += 1;
+      }
+      const breakRun = {startTime, endTime: segments[position].endTime};
+      const breakMinutes = breakRun.endTime - startTime;
+      current.breaks.push(breakRun);
+      if (breakMinutes >= getRequiredBreakMinutes(current.firstBreakPart)) {
+        current.fullBreak = breakRun;
+        if (current.startTime >= period.endTime) {
+          break;
+        }
+        current = null;
+      } else if (breakMinutes >= FIRST_BREAK_PART_MINUTES) {
+        current.firstBreakPart ??= breakRun;
+      }
+    }
+  }
+  return drivingPeriods;
+}
+
+/** Reports at least the driving periods that overlap `period`. */
+export function checkContinuousDriving(index: ActivityIndex, period: Period): WarningDraft[] {
+  const limitMinutes = MAX_CONTINUOUS_DRIVING_MINUTES;
+  return findDrivingPeriods(index, period)
+    .filter(({drivingMinutes}) => drivingMinutes > limitMinutes)
+    .map(drivingPeriod => {
+      const {drivingMinutes, endTime, firstBreakPart} = drivingPeriod;
+      const breaks = drivingPeriod.breaks.filter(({startTime}) => startTime < endTime);
+      return {
+        rule: 'continuousDriving',
+        period: copyPeriod(drivingPeriod),
+        excessPeriod: findExcessPeriod(index.driving, drivingPeriod, limitMinutes, drivingMinutes),
+        actualMinutes: drivingMinutes,
+        limitMinutes,
+        isProvisional: drivingPeriod.fullBreak === null,
+        longestBreakMinutes: Math.max(0, ...breaks.map(getDuration)),
+        firstBreakPart: breaks.find(breakRun => breakRun === firstBreakPart) ?? null,
+      };
+    });
+}
