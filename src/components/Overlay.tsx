@@ -10,7 +10,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import {BackHandler, StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 
 const FADE_MILLISECONDS = 150;
@@ -47,12 +47,14 @@ export function Overlay({onClose, children}: Props): ReactElement {
 
   useEffect(() => {
     setOverlayCount(count => count + 1);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      setOverlayCount(count => count - 1);
-      subscription.remove();
-    };
+    return () => setOverlayCount(count => count - 1);
   }, [setOverlayCount]);
+
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()).remove;
+    }
+  }, []);
 
   return (
     <Portal>

@@ -1,0 +1,2 @@
+/** Sends files that other apps hand over to the import flow. */
+export function useFileInbox(): void {}

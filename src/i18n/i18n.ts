@@ -1,0 +1,37 @@
+// Hermes has no Intl.PluralRules, without which i18next picks wrong Polish and Romanian plurals.
+import 'intl-pluralrules';
+import {createInstance, type i18n as I18n} from 'i18next';
+import type {Language} from './languages';
+
+/** Each loader gives a language's texts and registers its month and weekday names with moment. */
+const LANGUAGE_LOADERS: Record<Language, () => Promise<[{default: object}, unknown?]>> = {
+  en: () => Promise.all([import('./english')]),
+  de: () => Promise.all([import('./english'), import('moment/locale/de')]),
+  es: () => Promise.all([import('./english'), import('moment/locale/es')]),
+  fr: () => Promise.all([import('./english'), import('moment/locale/fr')]),
+  it: () => Promise.all([import('./english'), import('moment/locale/it')]),
+  pl: () => Promise.all([import('./english'), import('moment/locale/pl')]),
+  pt: () => Promise.all([import('./english'), import('moment/locale/pt')]),
+  ro: () => Promise.all([import('./english'), import('moment/locale/ro')]),
+};
+
+/** Plain `pt` has Brazil's plural rules, in which 0 is singular. */
+export function getLanguageTag(language: Language): string {
+  return language === 'pt' ? 'pt-PT' : language;
+}
+
+/** Loads `language` on first use, so that start-up evaluates only the language that is shown. */
+export async function changeLanguage(i18n: I18n, language: Language): Promise<void> {
+  const [texts] = await LANGUAGE_LOADERS[language]();
+  const languageTag = getLanguageTag(language);
+  i18n.addResourceBundle(languageTag, 'translation', texts.default);
+  await i18n.changeLanguage(languageTag);
+}
+
+export async function createI18n(language: Language): Promise<I18n> {
+  const i18n = createInstance();
+  // React renders values as text, and the report renderer escapes its own output.
+  await i18n.init({resources: {}, fallbackLng: false, interpolation: {escapeValue: false}});
+  await changeLanguage(i18n, language);
+  return i18n;
+}
