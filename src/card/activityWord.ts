@@ -12,7 +12,7 @@ const SLOT_MASK = 0x8000;
 const CREW_MASK = 0x4000;
 const CARD_OUT_MASK = 0x2000;
 const STATUS_MASK = CREW_MASK | CARD_OUT_MASK;
-const MINUTE_MASK = 0x07ff;
+export const MINUTE_MASK = 0x07ff;
 const ACTIVITY_SHIFT = 11;
 const ACTIVITY_BY_CODE: readonly Activity[] = ['break', 'availability', 'work', 'driving'];
 

@@ -71,12 +71,22 @@ function getBlockEnd(bytes: Uint8Array, offset: number): number {
   return offset + HEADER_BYTES + readUint16(bytes, offset + 3);
 }
 
-/** Follows the block lengths. `endOffset` is where the complete blocks end. */
-function followBlocks(bytes: Uint8Array): {offsets: number[]; endOffset: number} {
+interface BlockChain {
+  /** The offsets of the data blocks of a card's files. */
+  offsets: number[];
+  /** Where the complete blocks end. */
+  endOffset: number;
+  hasUnknownBlock: boolean;
+}
+
+function followBlocks(bytes: Uint8Array): BlockChain {
   const offsets: number[] = [];
+  let hasUnknownBlock = false;
   let offset = 0;
   while (offset + HEADER_BYTES <= bytes.length) {
-    if (isDataBlock(bytes, offset) && startsCardBlock(bytes, offset)) {
+    if (!startsCardBlock(bytes, offset)) {
+      hasUnknownBlock = true;
+    } else if (isDataBlock(bytes, offset)) {
       offsets.push(offset);
     }
     const blockEnd = getBlockEnd(bytes, offset);
@@ -85,7 +95,7 @@ function followBlocks(bytes: Uint8Array): {offsets: number[]; endOffset: number}
     }
     offset = blockEnd;
   }
-  return {offsets, endOffset: offset};
+  return {offsets, endOffset: offset, hasUnknownBlock};
 }
 
 /** Searches for data blocks that their signature block follows, ignoring all other lengths. */
@@ -126,8 +136,8 @@ function groupByApplication(bytes: Uint8Array, offsets: number[]): Download['app
 
 /** Splits `bytes` into elementary files. Unknown blocks and trailing bytes are skipped. */
 export function readBlocks(bytes: Uint8Array): Download {
-  const {offsets, endOffset} = followBlocks(bytes);
-  if (endOffset < bytes.length && offsets.length > 0) {
+  const {offsets, endOffset, hasUnknownBlock} = followBlocks(bytes);
+  if (offsets.length > 0 && (hasUnknownBlock || endOffset < bytes.length)) {
     // A signed block that the lengths do not lead to shows that one of those lengths is wrong.
     const followedOffsets = new Set(offsets);
     const signedOffsets = findSignedBlocks(bytes);

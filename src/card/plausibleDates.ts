@@ -30,52 +30,45 @@ function fitsWriteOrder(record: DayRecord, index: number, records: DayRecord[]):
   );
 }
 
-function getMaxLeadDays(copies: DayRecord[], expirySeconds: EpochSecond | null): number {
-  if (!copies.some(copy => copy.isDatedAtMidnight)) {
+function getMaxLeadDays(
+  latestDay: EpochDay,
+  recordsByApplication: DayRecord[][],
+  expirySeconds: EpochSecond | null,
+): number {
+  const isDatedAtMidnight = recordsByApplication.some(records =>
+    records.some(record => record.epochDay === latestDay && record.isDatedAtMidnight),
+  );
+  if (!isDatedAtMidnight) {
     return MAX_LEAD_DAYS.notAtMidnight;
   }
-  const isExpired = expirySeconds !== null && copies[0].epochDay * SECONDS_PER_DAY > expirySeconds;
-  const isConsistent = !isExpired && copies.some(copy => copy.isNewest);
-  return isConsistent ? MAX_LEAD_DAYS.consistent : MAX_LEAD_DAYS.inconsistent;
+  const isWrittenLast = recordsByApplication.some(
+    records => records.at(-1)?.epochDay === latestDay,
+  );
+  const isExpired = expirySeconds !== null && latestDay * SECONDS_PER_DAY > expirySeconds;
+  return isWrittenLast && !isExpired ? MAX_LEAD_DAYS.consistent : MAX_LEAD_DAYS.inconsistent;
 }
 
 /**
- * Whether `latestDay` stands alone, long after `previousDay`. A real return to work after a long
- * absence does not, because inserting the card also writes a vehicle use.
+ * The latest of `sortedDays`, or the date before it if the latest stands alone. A real return to
+ * work after a long absence does not, because inserting the card also writes a vehicle use.
  */
-function isIsolatedDay(
-  latestDay: EpochDay,
-  previousDay: EpochDay,
-  records: DayRecord[],
-  evidence: DateEvidence,
-): boolean {
-  const copies = records.filter(record => record.epochDay === latestDay);
-  const maxLeadDays = getMaxLeadDays(copies, evidence.expirySeconds);
-  return (
-    latestDay - previousDay > maxLeadDays &&
-    !evidence.vehicleUses.some(
-      use => Math.abs(Math.floor(use.firstUseSeconds / SECONDS_PER_DAY) - latestDay) <= maxLeadDays,
-    )
-  );
-}
-
-/** The last plausible date of `records`, given that none after `lastDay` is plausible. */
 function findLastPlausibleDay(
-  records: DayRecord[],
   sortedDays: Int32Array,
-  lastDay: EpochDay,
-  evidence: DateEvidence,
+  recordsByApplication: DayRecord[][],
+  {vehicleUses, expirySeconds}: DateEvidence,
 ): EpochDay {
-  let index = sortedDays.length - 1;
-  while (sortedDays[index] > lastDay) {
-    index -= 1;
+  const latestDay = sortedDays[sortedDays.length - 1];
+  const previousDay = sortedDays[sortedDays.indexOf(latestDay) - 1] ?? latestDay;
+  if (latestDay - previousDay <= MAX_LEAD_DAYS.notAtMidnight) {
+    return latestDay;
   }
-  const latestDay = sortedDays[index];
-  const previousIndex = sortedDays.indexOf(latestDay) - 1;
-  return previousIndex >= 0 &&
-    isIsolatedDay(latestDay, sortedDays[previousIndex], records, evidence)
-    ? sortedDays[previousIndex]
-    : latestDay;
+  const maxLeadDays = getMaxLeadDays(latestDay, recordsByApplication, expirySeconds);
+  const isSupported =
+    latestDay - previousDay <= maxLeadDays ||
+    vehicleUses.some(
+      use => Math.abs(Math.floor(use.firstUseSeconds / SECONDS_PER_DAY) - latestDay) <= maxLeadDays,
+    );
+  return isSupported ? latestDay : previousDay;
 }
 
 /** Returns each application's records without those whose date is implausible. */
@@ -86,19 +79,15 @@ export function removeImplausibleDates(
   const candidatesByApplication = recordsByApplication.map(records =>
     records.filter(record => record.epochDay >= FIRST_PLAUSIBLE_DAY).filter(fitsWriteOrder),
   );
-  const candidates = candidatesByApplication.flat();
-  if (candidates.length === 0) {
+  const candidateDays = candidatesByApplication.flat().map(record => record.epochDay);
+  if (candidateDays.length === 0) {
     return candidatesByApplication;
   }
-  const sortedDays = new Int32Array(candidates.map(record => record.epochDay)).sort();
+  const sortedDays = new Int32Array(candidateDays).sort();
   const medianDay = sortedDays[(sortedDays.length - 1) >> 1];
-  const firstDay = medianDay - MAX_DAYS_FROM_MEDIAN;
-  const lastDay = findLastPlausibleDay(
-    candidates,
-    sortedDays,
-    medianDay + MAX_DAYS_FROM_MEDIAN,
-    evidence,
-  );
+  const nearbyDays = sortedDays.filter(day => Math.abs(day - medianDay) <= MAX_DAYS_FROM_MEDIAN);
+  const firstDay = nearbyDays[0];
+  const lastDay = findLastPlausibleDay(nearbyDays, candidatesByApplication, evidence);
   return candidatesByApplication.map(records =>
     records.filter(record => record.epochDay >= firstDay && record.epochDay <= lastDay),
   );

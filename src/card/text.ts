@@ -58,6 +58,15 @@ export function readCodePageText(bytes: Uint8Array, offset: number, byteCount: n
   return decodeText(bytes, offset + 1, offset + byteCount, bytes[offset]);
 }
 
+function hasEqualBytes(bytes: Uint8Array, first: number, second: number, count: number): boolean {
+  const end = first + count;
+  while (first < end && bytes[first] === bytes[second]) {
+    first += 1;
+    second += 1;
+  }
+  return first === end;
+}
+
 /**
  * Reads fields of `byteCount` bytes with `readText`, and reuses the last result while the bytes
  * repeat. Consecutive records mostly name the same vehicle.
@@ -70,11 +79,7 @@ export function createCachedTextReader(
   let cachedOffset = -1;
   let cachedText = '';
   return offset => {
-    let index = 0;
-    while (index < byteCount && bytes[offset + index] === bytes[cachedOffset + index]) {
-      index += 1;
-    }
-    if (cachedOffset < 0 || index < byteCount) {
+    if (cachedOffset < 0 || !hasEqualBytes(bytes, offset, cachedOffset, byteCount)) {
       cachedOffset = offset;
       cachedText = readText(bytes, offset, byteCount);
     }

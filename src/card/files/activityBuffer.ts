@@ -76,12 +76,13 @@ function isExpectedLength(length: number): boolean {
 function findNextHeader({bytes, newestOffset}: RotatedBuffer, start: number): number | null {
   // The bytes after the newest record are stale.
   const lastOffset = start < newestOffset ? newestOffset : bytes.length - DAY_HEADER_BYTES;
+  const storedEnd = start + readUint16(bytes, start + 2);
   for (let offset = start + 1; offset <= lastOffset; offset++) {
     const dateSeconds = readTime(bytes, offset + 4);
     if (
       dateSeconds !== null &&
       dateSeconds % SECONDS_PER_DAY === 0 &&
-      isExpectedLength(readUint16(bytes, offset)) &&
+      (offset === storedEnd || isExpectedLength(readUint16(bytes, offset))) &&
       isExpectedLength(readUint16(bytes, offset + 2)) &&
       readUint16(bytes, offset + 2) >= DAY_HEADER_BYTES
     ) {

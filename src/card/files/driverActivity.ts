@@ -6,7 +6,7 @@
  * Record: previous record's length 0+2, length 2+2, date 4+4, presence counter 8+2 (BCD),
  * distance 10+2, activity words.
  */
-import {getWordMinute, MINUTES_PER_DAY} from '../activityWord';
+import {getWordMinute, MINUTE_MASK, MINUTES_PER_DAY} from '../activityWord';
 import type {ElementaryFile} from '../blocks';
 import {readBcd16, readTime, readUint16, SECONDS_PER_DAY} from '../primitives';
 import type {EpochDay} from '../types';
@@ -41,7 +41,8 @@ function appendWords(words: number[], bytes: Uint8Array, start: number, end: num
   let lastMinute = -1;
   for (let offset = start; offset < end; offset += 2) {
     const word = (bytes[offset] << 8) | bytes[offset + 1];
-    const minute = getWordMinute(word);
+    // This loop runs for every word of the card, so it applies the mask without a call.
+    const minute = word & MINUTE_MASK;
     if (minute >= MINUTES_PER_DAY) {
       // A change at 24:00 has no duration, so nothing is lost with it.
       isValid &&= minute === MINUTES_PER_DAY;

@@ -39,7 +39,10 @@ export function readRecords<T>(
   for (let index = oldestIndex; index < oldestIndex + slotCount; index++) {
     const offset = pointerBytes + (index % slotCount) * recordBytes;
     const timeSeconds = offset <= lastOffset ? readTime(bytes, offset + timeOffset) : null;
-    const record = timeSeconds === null ? null : decodeRecord(offset, timeSeconds);
+    if (timeSeconds === null) {
+      continue;
+    }
+    const record = decodeRecord(offset, timeSeconds);
     if (record !== null) {
       records.push(record);
     }
