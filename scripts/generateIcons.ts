@@ -1,9 +1,8 @@
 /** Renders the app icon and the launch icon into both native projects. Needs Chromium on PATH. */
-import {execFileSync} from 'node:child_process';
 import path from 'node:path';
-import {chromium} from 'playwright-core';
 import {drawIcon} from './icons/drawIcon';
 import type {IconVariant} from './icons/drawIcon';
+import {launchChromium} from './preview/previewBrowser';
 
 interface IconFile {
   filePath: string;
@@ -39,8 +38,7 @@ function listAndroidIcons(): IconFile[] {
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim();
-  const browser = await chromium.launch({executablePath});
+  const browser = await launchChromium();
   try {
     const page = await browser.newPage();
     for (const {filePath, variant, sizePixels} of [...listAndroidIcons(), ...IOS_ICONS]) {
