@@ -34,10 +34,10 @@ export interface DayInput {
 
 /** Records in write order. A record without a time gets the card's `startTime`. */
 export interface RecordInputs {
-  vehicleUses?: Partial<VehicleUse>[];
-  places?: Partial<Place>[];
-  events?: Partial<CardEvent>[];
-  conditions?: Partial<SpecificCondition>[];
+  vehicleUses?: readonly Partial<VehicleUse>[];
+  places?: readonly Partial<Place>[];
+  events?: readonly Partial<CardEvent>[];
+  conditions?: readonly Partial<SpecificCondition>[];
 }
 
 /** What can differ between the two applications of a smart card. */
