@@ -11,6 +11,8 @@ interface Props {
   /** Chips that follow the title and wrap below it. */
   badges?: ReactNode;
   subtitle?: string;
+  /** Content below the subtitle. */
+  footer?: ReactNode;
   /** An `IconTile`, `ActivityTile` or `Avatar`. */
   leading?: ReactNode;
   /** The current setting, in muted type. */
@@ -60,6 +62,7 @@ export function ListRow(props: Props): ReactElement {
               {subtitle}
             </AppText>
           )}
+          {props.footer}
         </View>
         {!!value && <AppText color="textMuted">{value}</AppText>}
         {!!figure && <AppText variant="bodyStrong">{figure}</AppText>}

@@ -1,5 +1,7 @@
 import type {CardIdentification} from '../card/types';
 
+export const MAX_LABEL_LENGTH = 60;
+
 const DRIVER_ID_LENGTH = 14;
 const VISIBLE_CHARACTER_COUNT = 4;
 

@@ -1,12 +1,56 @@
 import type {ReactElement} from 'react';
-import {HolderButton} from '../../components/HolderButton';
-import {HolderGate} from '../../components/HolderGate';
-import {Screen} from '../../components/Screen';
+import {useTranslation} from 'react-i18next';
+import {version} from '../../../package.json';
+import {AppText} from '../../components/AppText';
+import {BulletList} from '../../components/BulletList';
+import {CardIllustration} from '../../components/CardIllustration';
+import {IconTile} from '../../components/IconTile';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {Screen, ScreenScrollView} from '../../components/Screen';
+import {StackHeader} from '../../components/StackHeader';
+import type {RootScreenProps} from '../../navigation/types';
 
-export function AboutScreen(): ReactElement {
+const PRIVACY_STATEMENTS = ['local', 'network', 'sharing'] as const;
+const CREDITS = [
+  'outlines',
+  'towns',
+  'zones',
+  'countryNames',
+  'font',
+  'icons',
+  'translations',
+] as const;
+
+export function AboutScreen({navigation}: RootScreenProps<'About'>): ReactElement {
+  const {t} = useTranslation();
   return (
-    <HolderGate header={null} icon="calendar-outline">
-      {() => <Screen header={<HolderButton />}>{null}</Screen>}
-    </HolderGate>
+    <Screen header={<StackHeader title={t('settings.about')} />}>
+      <ScreenScrollView>
+        <CardIllustration />
+        <AppText variant="rowTitle" color="textMuted" align="center">
+          {t('about.version', {version})}
+        </AppText>
+        <BulletList
+          title={t('about.privacyTitle')}
+          icon="lock-closed"
+          iconColor="success"
+          texts={PRIVACY_STATEMENTS.map(key => t(`about.privacy.${key}`))}
+        />
+        <BulletList
+          title={t('about.creditsTitle')}
+          icon="library-outline"
+          iconColor="textMuted"
+          texts={CREDITS.map(key => t(`about.credits.${key}`))}
+        />
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon="code-slash" />}
+            title={t('about.licenses')}
+            onPress={() => navigation.navigate('Licenses')}
+          />
+        </ListGroup>
+      </ScreenScrollView>
+    </Screen>
   );
 }

@@ -1,0 +1,9 @@
+const {transformIgnorePatterns} = require('../support/transformIgnorePatterns');
+
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/e2e/*.test.ts'],
+  testTimeout: 240000,
+  maxWorkers: 1,
+  transformIgnorePatterns,
+};
