@@ -15,8 +15,9 @@ import type {WarningDraft} from './warningDraft';
 /** From the first to the last driving minute between two full breaks. */
 export interface DrivingPeriod extends Period {
   drivingMinutes: number;
-  /** The breaks after `startTime`, the last of which can be `fullBreak`. */
-  breaks: Period[];
+  /** The longest break before `endTime`. */
+  longestBreakMinutes: number;
+  /** It can follow `endTime`. */
   firstBreakPart: Period | null;
   /** The break that ended the period; null if the range ends first. */
   fullBreak: Period | null;
@@ -52,6 +53,7 @@ export function findDrivingPeriods(index: ActivityIndex, period: Period): Drivin
   });
   const drivingPeriods: DrivingPeriod[] = [];
   let current: DrivingPeriod | null = null;
+  let longestBreakMinutes = 0;
   for (let position = 0; position < segments.length; position++) {
     const segment = segments[position];
     const {startTime, endTime} = segment;
@@ -61,28 +63,35 @@ export function findDrivingPeriods(index: ActivityIndex, period: Period): Drivin
           startTime,
           endTime,
           drivingMinutes: 0,
-          breaks: [],
+          longestBreakMinutes: 0,
           firstBreakPart: null,
           fullBreak: null,
         };
         drivingPeriods.push(current);
+        longestBreakMinutes = 0;
       }
+      current.longestBreakMinutes = longestBreakMinutes;
       current.endTime = endTime;
       current.drivingMinutes += endTime - startTime;
     } else if (current !== null && isBreakSegment(segment)) {
       while (position + 1 < segments.length && isBreakSegment(segments[position + 1])) {
         position += 1;
       }
-      const breakRun = {startTime, endTime: segments[position].endTime};
-      const breakMinutes = breakRun.endTime - startTime;
-      current.breaks.push(breakRun);
+      const breakMinutes = segments[position].endTime - startTime;
+      if (breakMinutes > longestBreakMinutes) {
+        longestBreakMinutes = breakMinutes;
+      }
+      if (breakMinutes < FIRST_BREAK_PART_MINUTES) {
+        continue;
+      }
+      const breakRun = {startTime, endTime: startTime + breakMinutes};
       if (breakMinutes >= getRequiredBreakMinutes(current.firstBreakPart)) {
         current.fullBreak = breakRun;
         if (current.startTime >= period.endTime) {
           break;
         }
         current = null;
-      } else if (breakMinutes >= FIRST_BREAK_PART_MINUTES) {
+      } else {
         current.firstBreakPart ??= breakRun;
       }
     }
@@ -97,7 +106,6 @@ export function checkContinuousDriving(index: ActivityIndex, period: Period): Wa
     .filter(({drivingMinutes}) => drivingMinutes > limitMinutes)
     .map(drivingPeriod => {
       const {drivingMinutes, endTime, firstBreakPart} = drivingPeriod;
-      const breaks = drivingPeriod.breaks.filter(({startTime}) => startTime < endTime);
       return {
         rule: 'continuousDriving',
         period: copyPeriod(drivingPeriod),
@@ -105,8 +113,9 @@ export function checkContinuousDriving(index: ActivityIndex, period: Period): Wa
         actualMinutes: drivingMinutes,
         limitMinutes,
         isProvisional: drivingPeriod.fullBreak === null,
-        longestBreakMinutes: Math.max(0, ...breaks.map(getDuration)),
-        firstBreakPart: breaks.find(breakRun => breakRun === firstBreakPart) ?? null,
+        longestBreakMinutes: drivingPeriod.longestBreakMinutes,
+        firstBreakPart:
+          firstBreakPart && firstBreakPart.startTime < endTime ? firstBreakPart : null,
       };
     });
 }

@@ -67,15 +67,18 @@ export function checkAppendedDriving(
  * limits, for example that a rest in progress would end as a fourth reduction.
  */
 function verifyLimit(
-  index: ActivityIndex,
+  {index, rests}: RestHistory,
   nearest: LimitedMinutes,
   isCrew: boolean,
 ): LimitedMinutes {
   const existingIds = new Set(checkAppendedDriving(index, 0, isCrew).drafts.map(getWarningId));
+  // One minute is tried first, but not after a complete daily rest. It could only regroup a ferry
+  // rest there, which no length of rest would cure.
+  const isRested = rests[rests.length - 1].endTime === index.range.endTime;
+  let minutes = isRested ? nearest.minutes : 1;
   let {limit} = nearest;
   let safeMinutes = 0;
-  let unsafeMinutes = nearest.minutes + 1;
-  let minutes = nearest.minutes;
+  let unsafeMinutes = Infinity;
   while (minutes > safeMinutes) {
     const added = checkAppendedDriving(index, minutes, isCrew).drafts.find(
       draft => !existingIds.has(getWarningId(draft)),
@@ -86,8 +89,7 @@ function verifyLimit(
     } else {
       safeMinutes = minutes;
     }
-    // One minute is tried before the bisection, because it is the usual answer.
-    minutes = safeMinutes === 0 && unsafeMinutes > 1 ? 1 : (safeMinutes + unsafeMinutes) >> 1;
+    minutes = Math.min(nearest.minutes, Math.floor((safeMinutes + unsafeMinutes) / 2));
   }
   return {limit, minutes: safeMinutes};
 }
@@ -97,6 +99,6 @@ export function getDrivingAllowance(index: ActivityIndex): DrivingAllowance {
   const counters = getCounters(history);
   const nearest = findNearestLimit(counters);
   const {limit, minutes} =
-    nearest.minutes > 0 ? verifyLimit(index, nearest, counters.isCrew) : nearest;
+    nearest.minutes > 0 ? verifyLimit(history, nearest, counters.isCrew) : nearest;
   return {limit, minutes, history, counters};
 }

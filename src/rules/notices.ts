@@ -1,5 +1,5 @@
 /** Finds the required breaks and rests that would be too short without unknown time. */
-import {clipPeriods, containsTime, getDuration} from '../timeline/time';
+import {clipPeriods, containsTime, getDuration, MINUTES_PER_WEEK} from '../timeline/time';
 import type {Period} from '../timeline/types';
 import type {ActivityIndex} from './activityIndex';
 import {findDrivingPeriods, getRequiredBreakMinutes} from './continuousDriving';
@@ -17,6 +17,9 @@ import {
 import type {MonthIndex} from './monthIndices';
 import {copyPeriod, intersectPeriods, sumDurations} from './periods';
 import type {ClassifiedRest, NoticeKind, RuleNotice} from './types';
+
+/** Only the start of a longer rest is examined, since its end can lie outside the loaded part. */
+const MAX_NOTICE_MINUTES = 4 * MINUTES_PER_WEEK;
 
 /** The notice for `period`, unless `requiredMinutes` of `countedPart` are recorded in one piece. */
 function findNotice(
@@ -47,10 +50,15 @@ function findNotice(
 }
 
 function findRestNotice(index: ActivityIndex, rest: ClassifiedRest): RuleNotice | null {
-  const {period, window, dailyKind, weeklyKind, firstPart} = rest;
+  const {window, dailyKind, weeklyKind, firstPart} = rest;
   if (window === null) {
     return null;
   }
+  const {startTime} = rest.period;
+  const period = intersectPeriods(rest.period, {
+    startTime,
+    endTime: startTime + MAX_NOTICE_MINUTES,
+  });
   const weeklyMinutes =
     weeklyKind === 'regular' ? REGULAR_WEEKLY_REST_MINUTES : REDUCED_WEEKLY_REST_MINUTES;
   const weeklyNotice =

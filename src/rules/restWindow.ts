@@ -47,7 +47,7 @@ export function createWindow(
   startTime: EpochMinute,
   earlierReductionCount: number,
 ): RestWindow {
-  const isCrew = isCrewWindow(index, runs, startTime);
+  const isCrew = index.crewSegments.length > 0 && isCrewWindow(index, runs, startTime);
   return {
     startTime,
     endTime: startTime + (isCrew ? CREW_DAILY_WINDOW_MINUTES : DAILY_WINDOW_MINUTES),
@@ -112,16 +112,21 @@ export function classifyWindow(
   const {startTime, endTime} = window;
   let firstPart: RestRun | null = null;
   let runIndex = firstRunIndex;
-  for (; runIndex < runs.length && runs[runIndex].startTime < endTime; runIndex++) {
+  for (; runIndex < runs.length; runIndex++) {
     const run = runs[runIndex];
+    const runStartTime = run.startTime;
+    const runEndTime = run.endTime;
+    if (runStartTime >= endTime) {
+      break;
+    }
     const group = ferryGroups[runIndex];
     if (group !== undefined && acceptFerryGroup(window, group, firstPart)) {
       return runIndex + group.runs.length;
     }
     // getOverlapMinutes is inlined: this loop visits every run in every month's range.
     const minutesInWindow =
-      (run.endTime < endTime ? run.endTime : endTime) -
-      (run.startTime > startTime ? run.startTime : startTime);
+      (runEndTime < endTime ? runEndTime : endTime) -
+      (runStartTime > startTime ? runStartTime : startTime);
     if (minutesInWindow >= window.minutesInWindow) {
       window.longestRun = run;
       window.minutesInWindow = minutesInWindow;

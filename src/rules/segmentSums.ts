@@ -20,13 +20,13 @@ export function sumMinutes(sums: SegmentSums, period: Period): number {
 
 /** The first minute of the activity after `limitMinutes` of it from `startTime`; it must exist. */
 export function findFirstMinuteOver(
-  sums: SegmentSums,
+  {segments, totals}: SegmentSums,
   startTime: EpochMinute,
   limitMinutes: number,
 ): EpochMinute {
-  const {segments, totals} = sums;
-  const totalMinutes = sumMinutesBefore(sums, startTime) + limitMinutes;
   let index = findFirstIndexEndingAfter(segments, startTime);
+  const skippedMinutes = Math.max(0, startTime - segments[index].startTime);
+  const totalMinutes = totals[index] + skippedMinutes + limitMinutes;
   while (totals[index + 1] <= totalMinutes) {
     index += 1;
   }

@@ -119,7 +119,7 @@ export type NoticeKind = 'break' | 'dailyRest' | 'weeklyRest';
 export interface RuleNotice {
   id: string;
   kind: NoticeKind;
-  /** The break or rest. */
+  /** The break or rest; of a longer rest, its first four weeks. */
   period: Period;
   /** The first unknown minute of `period`. */
   occurrenceTime: EpochMinute;

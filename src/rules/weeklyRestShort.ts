@@ -35,13 +35,17 @@ function satisfiesPair(rests: Rest[]): boolean {
 export function findFailedPairs(weeklyRests: Rest[], range: Period): FailedPair[] {
   const failedPairs: FailedPair[] = [];
   const claimedRests: Rest[] = [];
+  let firstIndex = 0;
   let startTime = getUtcWeekStart(range.startTime + MINUTES_PER_WEEK - 1);
   for (; startTime + MINUTES_PER_WEEK <= range.endTime; startTime += MINUTES_PER_WEEK) {
     const middleTime = startTime + MINUTES_PER_WEEK;
     const endTime = middleTime + MINUTES_PER_WEEK;
     const rests: Rest[] = [];
     let restAcrossEnd: Rest | null = null;
-    let index = findFirstIndexEndingAfter(weeklyRests, startTime);
+    while (firstIndex < weeklyRests.length && weeklyRests[firstIndex].endTime <= startTime) {
+      firstIndex += 1;
+    }
+    let index = firstIndex;
     for (; index < weeklyRests.length && weeklyRests[index].startTime < endTime; index++) {
       const rest = weeklyRests[index];
       if (rest.durationMinutes >= DOUBLE_WEEKLY_REST_MINUTES) {

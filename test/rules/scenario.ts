@@ -1,5 +1,6 @@
 /** Builds timelines from lists of activities. */
 import type {Activity, ConditionType, SpecificCondition} from '../../src/card/types';
+import {evaluatePeriod} from '../../src/rules/evaluatePeriod';
 import {findWarnings} from '../../src/rules/findWarnings';
 import {appendSegment} from '../../src/timeline/segments';
 import type {SegmentState} from '../../src/timeline/segments';
@@ -97,4 +98,8 @@ export function getDataPeriod(timeline: Timeline): Period {
 
 export function findAllWarnings(timeline: Timeline) {
   return findWarnings(timeline, getDataPeriod(timeline));
+}
+
+export function findAllRests(timeline: Timeline) {
+  return evaluatePeriod(timeline, getDataPeriod(timeline)).rests;
 }
