@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useFormatter} from '../../hooks/useFormatter';
+import {capitalizeText} from '../../i18n/formatter';
+import type {ComplianceStatus} from '../../rules/types';
+import {SPACING} from '../../theme/tokens';
+import {RestDeadlineColumns} from './RestDeadlineColumns';
+import {formatUpperBound} from './upperBound';
+
+/** States the past, so that an outdated value cannot be read as permission to drive now. */
+export function OutdatedOverviewCard({status}: {status: ComplianceStatus}): ReactElement {
+  const {t, formatTime, formatDuration, formatRelativeDate, formatRelativeTime} = useFormatter();
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const {evaluationTime, drivingAllowedMinutes, drivingResumeTime, incomplete} = status;
+  const time = formatTime(evaluationTime);
+  const duration = formatDuration(drivingAllowedMinutes);
+  return (
+    <Card>
+      <View accessible style={styles.summary}>
+        <View style={styles.date}>
+          <Icon name="time-outline" size={16} color="textMuted" />
+          <AppText variant="captionStrong" color="textMuted">
+            {capitalizeText(formatRelativeDate(evaluationTime, currentTime))}
+          </AppText>
+        </View>
+        <AppText variant="headline" color="textMuted">
+          {drivingResumeTime === null
+            ? t('dashboard.overview.hadLeft', {
+                time,
+                duration: formatUpperBound(duration, incomplete.drivingAllowed, t),
+              })
+            : t('dashboard.overview.hadNoneLeft', {time})}
+        </AppText>
+        {drivingResumeTime !== null && (
+          <AppText variant="captionStrong">
+            {t('dashboard.overview.hadToRest', {
+              time: formatRelativeTime(drivingResumeTime, currentTime),
+            })}
+          </AppText>
+        )}
+        <AppText variant="caption">{t('dashboard.overview.outdated')}</AppText>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          label={t('common.importFile')}
+          onPress={() => navigation.navigate('Import', {opensPicker: true})}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          label={t('planner.title')}
+          onPress={() => navigation.navigate('RestPlanner')}
+          style={styles.action}
+        />
+      </View>
+      <RestDeadlineColumns status={status} isMuted />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: SPACING.tiny},
+  date: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small},
+  action: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,37 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {SectionHeader} from '../../components/SectionHeader';
+import {WarningList} from '../../components/warnings/WarningList';
+import type {RuleWarning} from '../../rules/types';
+
+const COLLAPSED_WARNING_COUNT = 3;
+
+interface Props {
+  holderId: string;
+  warnings: RuleWarning[];
+}
+
+export function RecentWarnings({holderId, warnings}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleWarnings = isExpanded ? warnings : warnings.slice(0, COLLAPSED_WARNING_COUNT);
+  const hiddenCount = warnings.length - visibleWarnings.length;
+  return (
+    <>
+      <SectionHeader title={t('dashboard.recentWarnings.title')} />
+      {warnings.length === 0 && (
+        <Banner tone="success" message={t('dashboard.recentWarnings.none')} />
+      )}
+      <WarningList holderId={holderId} warnings={visibleWarnings} showsDate />
+      {hiddenCount > 0 && (
+        <Button
+          variant="neutral"
+          label={t('dashboard.recentWarnings.showAll', {count: hiddenCount})}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Switch, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {useFormatter} from '../../hooks/useFormatter';
+import type {AssumedActivity} from '../../rules/types';
+import {useTheme} from '../../theme/ThemeProvider';
+import {SPACING} from '../../theme/tokens';
+
+interface Props {
+  isEnabled: boolean;
+  activity: AssumedActivity;
+  minutesSinceDataEnd: number;
+  onToggle: (isEnabled: boolean) => void;
+  onActivityChange: (activity: AssumedActivity) => void;
+}
+
+/** "Assume I'm driving now", and what the driver did between the data end and now. */
+export function AssumptionCard(props: Props): ReactElement {
+  const {isEnabled, activity, minutesSinceDataEnd, onToggle, onActivityChange} = props;
+  const {t, formatDuration} = useFormatter();
+  const {colors} = useTheme();
+  return (
+    <ListGroup>
+      <ListRow
+        title={t('planner.assumeDriving')}
+        trailing={
+          <Switch
+            aria-label={t('planner.assumeDriving')}
+            value={isEnabled}
+            onValueChange={onToggle}
+            hitSlop={SPACING.gap}
+            trackColor={{false: colors.unknown, true: colors.driving}}
+            thumbColor={colors.onStrong}
+          />
+        }
+      />
+      {isEnabled && minutesSinceDataEnd > 0 && (
+        <View style={styles.activity}>
+          <AppText variant="caption" color="textMuted">
+            {t('planner.sinceDataEnd', {duration: formatDuration(minutesSinceDataEnd)})}
+          </AppText>
+          <SegmentedControl
+            options={[
+              {value: 'break', label: t('activities.rest')},
+              {value: 'work', label: t('activities.work')},
+              {value: 'driving', label: t('activities.driving')},
+            ]}
+            value={activity}
+            onChange={onActivityChange}
+          />
+        </View>
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  activity: {paddingTop: SPACING.gap, paddingBottom: 14, gap: SPACING.small},
+});

@@ -1,0 +1,86 @@
+import type {ReactElement} from 'react';
+import {Banner} from '../../components/Banner';
+import {Chip} from '../../components/Chip';
+import {formatNextAction, listLimitNotes} from '../../components/compliance/limitNotes';
+import {describeRestDeadlines} from '../../components/compliance/restDeadlines';
+import {ActivityTile, IconTile} from '../../components/IconTile';
+import {ListGroup} from '../../components/ListGroup';
+import {ListRow} from '../../components/ListRow';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useFormatter} from '../../hooks/useFormatter';
+import {capitalizeText} from '../../i18n/formatter';
+import {FULL_BREAK_MINUTES} from '../../rules/limits';
+import type {ComplianceStatus} from '../../rules/types';
+
+/** Says so if driving ends before the next break, which would otherwise look like the limit. */
+function EarlierLimitBanner({status}: {status: ComplianceStatus}): ReactElement | null {
+  const formatter = useFormatter();
+  const {t, formatRelativeTime} = formatter;
+  const currentTime = useCurrentTime();
+  const {evaluationTime, drivingAllowedMinutes, drivingResumeTime, drivingLimit} = status;
+  if (drivingResumeTime !== null) {
+    return (
+      <Banner
+        tone="caution"
+        title={t('planner.noDrivingLeft')}
+        message={t('planner.resumeTime', {
+          time: formatRelativeTime(drivingResumeTime, currentTime),
+        })}
+      />
+    );
+  }
+  if (drivingLimit === 'continuousDriving') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="caution"
+      title={t('planner.stopTime', {
+        time: formatRelativeTime(evaluationTime + drivingAllowedMinutes, currentTime),
+      })}
+      message={formatNextAction(status, formatter)}
+    />
+  );
+}
+
+interface Props {
+  status: ComplianceStatus;
+  isOutdated: boolean;
+}
+
+/** The next break, daily rest and weekly rest, each with its latest start and its length. */
+export function RequirementList({status, isOutdated}: Props): ReactElement {
+  const formatter = useFormatter();
+  const {t, formatRelativeTime} = formatter;
+  const currentTime = useCurrentTime();
+  const breakTime = status.evaluationTime + status.continuousDriving.remainingMinutes;
+  const notes = listLimitNotes(status, formatter);
+  return (
+    <>
+      {!isOutdated && <EarlierLimitBanner status={status} />}
+      <ListGroup>
+        <ListRow
+          leading={<ActivityTile category="break" />}
+          title={breakTime < currentTime ? t('planner.breakWasDue') : t('planner.nextBreak')}
+          subtitle={
+            status.requiredBreakMinutes === FULL_BREAK_MINUTES
+              ? t('planner.fullBreak')
+              : t('planner.secondBreakPart')
+          }
+          figure={capitalizeText(formatRelativeTime(breakTime, currentTime))}
+        />
+        {describeRestDeadlines(status, currentTime, formatter).map(deadline => (
+          <ListRow
+            key={deadline.kind}
+            leading={<IconTile icon={deadline.icon} tone="success" />}
+            title={deadline.label}
+            badges={deadline.badge && <Chip {...deadline.badge} />}
+            subtitle={deadline.lengthText}
+            figure={deadline.timeText}
+          />
+        ))}
+      </ListGroup>
+      {!isOutdated && notes.length > 0 && <Banner tone="neutral" message={notes.join(' ')} />}
+    </>
+  );
+}
