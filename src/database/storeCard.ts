@@ -14,6 +14,8 @@ export interface CardFile {
   bytes: Uint8Array;
   sha256: string;
   importTime: EpochMinute;
+  /** The label that a backup holds for the file's card holder. */
+  holderLabel: string | null;
 }
 
 export interface StoredCardSummary {
@@ -28,6 +30,14 @@ interface RowIds {
   fileId: string;
 }
 
+/** A label that the holder already has is kept. */
+export function createLabelCommand(holderId: string, label: string): SqlCommand {
+  return {
+    sql: 'UPDATE card_holders SET label = ? WHERE id = ? AND label IS NULL',
+    parameterRows: [[label, holderId]],
+  };
+}
+
 function createHolderCommands(card: DriverCard, file: CardFile, ids: RowIds): SqlCommand[] {
   const {issuingNation, cardNumber, surname, firstNames, issueSeconds, expirySeconds} =
     card.identification;
@@ -35,8 +45,10 @@ function createHolderCommands(card: DriverCard, file: CardFile, ids: RowIds): Sq
   const {generation, version} = card;
   return [
     {
+      // A file from a backup keeps its importTime, which can precede the stored times.
       sql: `INSERT INTO card_holders (id, issuing_nation, driver_id, created_time, last_import_time)
-        VALUES (?1, ?2, ?3, ?4, ?4) ON CONFLICT (id) DO UPDATE SET last_import_time = ?4`,
+        VALUES (?1, ?2, ?3, ?4, ?4) ON CONFLICT (id) DO UPDATE SET
+          created_time = MIN(created_time, ?4), last_import_time = MAX(last_import_time, ?4)`,
       parameterRows: [[holderId, issuingNation ?? '', getDriverId(cardNumber), file.importTime]],
     },
     {
@@ -125,6 +137,7 @@ export async function storeCard(
 
   await database.executeBatch([
     ...createHolderCommands(card, file, ids),
+    ...(file.holderLabel === null ? [] : [createLabelCommand(holderId, file.holderLabel)]),
     ...createFileCommands(card, file, ids),
     createDayCommand(daysToStore, ids),
     ...createRecordCommands(card, {holderId, cardRank, sourceEndTime}),
