@@ -81,3 +81,11 @@ export function moveRangeEnd(range: DateRange, end: keyof DateRange, date: Local
   const moved = {...range, [end]: date};
   return moved.firstDate <= moved.lastDate ? moved : {firstDate: date, lastDate: date};
 }
+
+export function selectHoldersWithData(
+  holders: CardHolder[],
+  range: DateRange,
+  timeZone: string,
+): CardHolder[] {
+  return holders.filter(holder => cutRangeToData(range, holder, timeZone) !== null);
+}
