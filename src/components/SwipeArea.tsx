@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {Fragment, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {SPACING} from '../theme/tokens';
@@ -17,6 +17,8 @@ interface Props {
 
 /** A column of cards that pages on a horizontal swipe. A vertical drag still scrolls. */
 export function SwipeArea({onSwipe, children}: Props): ReactElement {
+  // Remounting `children` discards the press that a mouse would complete at the end of its drag.
+  const [dragCount, setDragCount] = useState(0);
   const swipe = Gesture.Pan()
     .withTestId('period-swipe')
     .runOnJS(true)
@@ -24,6 +26,7 @@ export function SwipeArea({onSwipe, children}: Props): ReactElement {
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onEnd(({translationX}, isCompleted) => {
+      setDragCount(count => count + 1);
       if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
         onSwipe(translationX < 0 ? 1 : -1);
       }
@@ -31,7 +34,7 @@ export function SwipeArea({onSwipe, children}: Props): ReactElement {
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={styles.column}>
-        {children}
+        <Fragment key={dragCount}>{children}</Fragment>
       </View>
     </GestureDetector>
   );

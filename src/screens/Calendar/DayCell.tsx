@@ -49,7 +49,13 @@ export function DayCell({day, isToday, onPress}: Props): ReactElement {
       onPress={onPress}
       style={styles.target}>
       {isToday && <View style={styles.todayOutline} />}
-      <View style={[styles.cell, {backgroundColor}, category === 'unknown' && styles.unknownCell]}>
+      <View
+        style={[
+          styles.cell,
+          {backgroundColor},
+          category === 'unknown' && styles.unknownCell,
+          category === 'noData' && styles.emptyCell,
+        ]}>
         <AppText
           variant={day.hasData ? 'bodyStrong' : 'body'}
           color={textColor}
@@ -90,6 +96,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  emptyCell: {borderWidth: 1, borderColor: colors.border},
   unknownCell: {borderWidth: 1, borderStyle: 'dashed', borderColor: colors.unknown},
   todayOutline: {
     position: 'absolute',

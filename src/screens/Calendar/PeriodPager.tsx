@@ -13,10 +13,22 @@ import {findAdjacentDate, type PeriodUnit} from '../../timeline/paging';
 import type {DateRange, LocalDate} from '../../timeline/types';
 import {MonthPickerSheet} from './MonthPickerSheet';
 
-function getTitle(formatter: Formatter, unit: PeriodUnit, date: LocalDate): string {
-  return unit === 'week'
-    ? formatter.formatDateRange(getWeekRange(date))
-    : capitalizeText(formatter.formatDate(date, unit === 'month' ? 'monthYear' : 'full'));
+function getHeading(
+  {t, formatDate, formatDateRange}: Formatter,
+  unit: PeriodUnit,
+  date: LocalDate,
+): {title: string; subtitle?: string} {
+  switch (unit) {
+    case 'month':
+      return {title: capitalizeText(formatDate(date, 'monthYear'))};
+    case 'week':
+      return {
+        title: formatDateRange(getWeekRange(date)),
+        subtitle: t('calendar.weekNumber', {number: getIsoWeekNumber(date)}),
+      };
+    case 'day':
+      return {title: formatDate(date), subtitle: capitalizeText(formatDate(date, 'weekdayLong'))};
+  }
 }
 
 interface Props {
@@ -32,7 +44,7 @@ export function PeriodPager({unit, date, dataRange, onStep, onJump}: Props): Rea
   const formatter = useFormatter();
   const {t} = formatter;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = getTitle(formatter, unit, date);
+  const {title, subtitle} = getHeading(formatter, unit, date);
   return (
     <View style={styles.pager}>
       <IconButton
@@ -49,13 +61,13 @@ export function PeriodPager({unit, date, dataRange, onStep, onJump}: Props): Rea
           <AppText variant="cardTitle" align="center" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
-          {unit === 'week' && (
+          {subtitle !== undefined && (
             <AppText
               variant="smallLabel"
               color="textMuted"
               align="center"
               maxFontSizeMultiplier={1.3}>
-              {t('calendar.weekNumber', {number: getIsoWeekNumber(date)})}
+              {subtitle}
             </AppText>
           )}
         </View>

@@ -5,7 +5,7 @@ import {applyOpacity, type ColorName} from '../../theme/tokens';
 /** The inclusive upper bound of each level but the last. */
 export const LEVEL_BOUNDS_MINUTES = [
   MAX_CONTINUOUS_DRIVING_MINUTES,
-  7 * 60,
+  8 * 60,
   MAX_DAILY_DRIVING_MINUTES,
 ];
 

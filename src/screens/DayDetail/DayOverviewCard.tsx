@@ -41,9 +41,12 @@ export function DayOverviewCard({day, selectedEntry, onSelect}: Props): ReactEle
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="headline" style={styles.title}>
-          {t('calendar.drivingTime', {duration: formatDuration(totals.minutes.driving)})}
-        </AppText>
+        <View accessible style={styles.title}>
+          <AppText variant="smallLabel" color="textMuted">
+            {t('totals.driving')}
+          </AppText>
+          <AppText variant="headline">{formatDuration(totals.minutes.driving)}</AppText>
+        </View>
         <IconButton
           icon="remove-circle-outline"
           color="accent"
@@ -80,7 +83,7 @@ export function DayOverviewCard({day, selectedEntry, onSelect}: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: {paddingTop: SPACING.small, gap: SPACING.tiny},
+  card: {paddingTop: SPACING.gap, gap: SPACING.tiny},
   header: {marginRight: -SPACING.small, flexDirection: 'row', alignItems: 'center'},
   title: {flex: 1},
   totals: {marginTop: SPACING.gap},

@@ -14,18 +14,17 @@ import type {Period} from '../../timeline/types';
 import {joinDetails} from './dayDetailTexts';
 import {PlaceList} from './PlaceList';
 
-/** The start and the end, if it differs. A time outside `dayPeriod` gets its date. */
+/** The start and the end, if it differs. They get dates if one is outside `dayPeriod`. */
 function formatRecordTimes(
   {formatTime, formatDateTime}: Formatter,
   dayPeriod: Period,
   startSeconds: EpochSecond,
   endSeconds: EpochSecond | null,
 ): string {
-  const times = new Set([startSeconds, endSeconds ?? startSeconds].map(convertSecondsToTime));
-  return [...times]
-    .map(time =>
-      containsTime(dayPeriod, time) ? formatTime(time) : formatDateTime(time, 'dayMonth'),
-    )
+  const times = [...new Set([startSeconds, endSeconds ?? startSeconds].map(convertSecondsToTime))];
+  const isWithinDay = times.every(time => containsTime(dayPeriod, time));
+  return times
+    .map(time => (isWithinDay ? formatTime(time) : formatDateTime(time, 'dayMonth')))
     .join(' – ');
 }
 
