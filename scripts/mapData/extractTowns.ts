@@ -58,8 +58,14 @@ function getRoundedMean(values: number[]): number {
   return Math.round(values.reduce((sum, value) => sum + value, 0) / values.length);
 }
 
-/** For each nation that a card can name, the mean of its settlements in world units. */
-export function extractCountryAnchors(): (Point & {code: string})[] {
+/** For values that are spread evenly, the range is four times the mean deviation. */
+function estimateRange(values: number[]): number {
+  const mean = getRoundedMean(values);
+  return 4 * getRoundedMean(values.map(value => Math.abs(value - mean)));
+}
+
+/** For each nation that a card can name, the mean and the width of its settlements in world units. */
+export function extractCountryAnchors(): (Point & {code: string; width: number})[] {
   return Object.values(NATION_CODES)
     .map(code => ({
       code,
@@ -73,5 +79,6 @@ export function extractCountryAnchors(): (Point & {code: string})[] {
       code,
       x: getRoundedMean(points.map(point => point.x)),
       y: getRoundedMean(points.map(point => point.y)),
+      width: estimateRange(points.map(point => point.x)),
     }));
 }

@@ -1,7 +1,7 @@
 /** Chooses the country and town names that fit on the offline map without overlapping. */
 import outlineData from '../assets/map/outlines.json';
 import type {NationCode} from '../card/types';
-import {containsPoint, createBox, expandBox, intersectsAnyBox} from './geometry';
+import {containsPoint, createBox, expandBox, intersectsAnyBox, isWithinDistance} from './geometry';
 import {projectCoordinate, unprojectPoint} from './projection';
 import {TOWNS, type Town} from './towns';
 import {applyTransform, getWorldBox, type Transform} from './transform';
@@ -13,11 +13,14 @@ const COUNTRY_CHARACTER_WIDTH = 9;
 const COUNTRY_OFFSETS = [0, 22, -22];
 const TOWN_CHARACTER_WIDTH = 6.3;
 const TOWN_SPACING = 15;
-const TOWN_DOT_GAP = 6;
+const SUBURB_DISTANCE = 26;
+const TEXT_OFFSETS_FROM_DOT = [6, -6];
 /** A name beside a pin leaves out its dot, which the pin covers. */
-const TOWN_PIN_GAP = 22;
+const TEXT_OFFSETS_FROM_PIN = [10, -10, 17, -17, 23, -23];
 
 const MAX_COUNTRY_LABEL_SCALE = 0.3;
+/** How many times wider than its country a name may be. */
+const MAX_COUNTRY_OVERHANG = 1.4;
 /** Times the square of the scale, the number of largest towns that may be named. */
 const TOWN_COUNT_FACTOR = 90_000;
 /** The towns in this share of that number are emphasised. */
@@ -52,10 +55,11 @@ function layOutCountries(options: LabelOptions, labelBoxes: Box[]): MapLabel[] {
       return [];
     }
     const text = getCountryName(anchor.code).toUpperCase();
+    const width = text.length * COUNTRY_CHARACTER_WIDTH;
     const box = COUNTRY_OFFSETS.map(offset =>
-      createBox({x, y: y + offset}, text.length * COUNTRY_CHARACTER_WIDTH, LINE_HEIGHT),
+      createBox({x, y: y + offset}, width, LINE_HEIGHT),
     ).find(candidate => !intersectsAnyBox(candidate, [...occupiedBoxes, ...labelBoxes]));
-    if (!box) {
+    if (!box || width > anchor.width * transform.scale * MAX_COUNTRY_OVERHANG) {
       return [];
     }
     labelBoxes.push(box);
@@ -67,37 +71,43 @@ function listCandidateTowns({transform, canvasBox}: LabelOptions): (Town & {isMa
   const worldBox = getWorldBox(transform, canvasBox);
   const northWest = unprojectPoint({x: worldBox.left, y: worldBox.top});
   const southEast = unprojectPoint({x: worldBox.right, y: worldBox.bottom});
-  const townCount = TOWN_COUNT_FACTOR * transform.scale ** 2;
-  const majorTownCount = Math.min(townCount, TOWNS.length) * MAJOR_TOWN_SHARE;
-  return TOWNS.slice(0, townCount)
-    .flatMap((town, rank) =>
-      town.longitude > northWest.longitude &&
-      town.longitude < southEast.longitude &&
-      town.latitude > southEast.latitude &&
-      town.latitude < northWest.latitude
-        ? {...town, isMajor: rank < majorTownCount}
-        : [],
-    )
-    .slice(0, MAX_CANDIDATE_COUNT);
+  const townCount = Math.min(TOWN_COUNT_FACTOR * transform.scale ** 2, TOWNS.length);
+  const candidates = [];
+  for (let rank = 0; rank < townCount && candidates.length < MAX_CANDIDATE_COUNT; rank++) {
+    const {name, latitude, longitude} = TOWNS[rank];
+    if (
+      longitude > northWest.longitude &&
+      longitude < southEast.longitude &&
+      latitude > southEast.latitude &&
+      latitude < northWest.latitude
+    ) {
+      candidates.push({name, latitude, longitude, isMajor: rank < townCount * MAJOR_TOWN_SHARE});
+    }
+  }
+  return candidates;
 }
 
 function layOutTowns(options: LabelOptions, labelBoxes: Box[]): TownLabel[] {
   const {transform, occupiedBoxes} = options;
-  return listCandidateTowns(options).flatMap(town => {
-    const {x, y} = applyTransform(transform, projectCoordinate(town));
-    const hasDot = !intersectsAnyBox(createBox({x, y}, 2, 2), occupiedBoxes);
-    const gap = hasDot ? TOWN_DOT_GAP : TOWN_PIN_GAP;
-    const width = town.name.length * TOWN_CHARACTER_WIDTH;
-    for (const direction of [1, -1]) {
-      const box = createBox({x: x + direction * (gap + width / 2), y}, width, LINE_HEIGHT);
+  const largerTownPoints: Point[] = [];
+  return listCandidateTowns(options).flatMap(({name, isMajor, ...coordinate}) => {
+    const {x, y} = applyTransform(transform, projectCoordinate(coordinate));
+    // A suburb must not be named in place of a city whose own name did not fit.
+    if (largerTownPoints.some(point => isWithinDistance(point, {x, y}, SUBURB_DISTANCE))) {
+      return [];
+    }
+    largerTownPoints.push({x, y});
+    const hasDot = !intersectsAnyBox(createBox({x, y}, 8, 8), occupiedBoxes);
+    const width = name.length * TOWN_CHARACTER_WIDTH;
+    for (const textOffset of hasDot ? TEXT_OFFSETS_FROM_DOT : TEXT_OFFSETS_FROM_PIN) {
+      const centerX = x + textOffset + (Math.sign(textOffset) * width) / 2;
+      const box = createBox({x: centerX, y}, width, LINE_HEIGHT);
       if (
         !intersectsAnyBox(expandBox(box, TOWN_SPACING), labelBoxes) &&
         !intersectsAnyBox(box, occupiedBoxes)
       ) {
         labelBoxes.push(box);
-        return [
-          {text: town.name, x, y, textOffset: direction * gap, hasDot, isMajor: town.isMajor},
-        ];
+        return [{text: name, x, y, textOffset, hasDot, isMajor}];
       }
     }
     return [];

@@ -13,7 +13,8 @@ export type RouteLimitation =
   | 'noPositions'
   | 'singlePosition'
   | 'noBorderRecords'
-  | 'incompleteCrossings';
+  | 'incompleteCrossings'
+  | 'unmappedCrossings';
 
 function sumDrivingMinutes({timeline}: History, period: Period): number {
   return clipPeriods(timeline.segments, period)
@@ -38,6 +39,11 @@ function isIncompleteCrossing({type, latitude, country, countryLeft}: Place): bo
   return type === 'border' && (latitude === null || country === null || countryLeft === null);
 }
 
+/** The tachograph records `WLD` where its own map has no country (Annex IC, Appendix 1, 2.11b). */
+function isUnmappedCrossing({type, country, countryLeft}: Place): boolean {
+  return type === 'border' && (country === 'WLD' || countryLeft === 'WLD');
+}
+
 /** If `route` has no point, the first limitation says why. */
 export function listRouteLimitations(
   route: Route,
@@ -55,6 +61,7 @@ export function listRouteLimitations(
     ['singlePosition', route.points.length === 1],
     ['noBorderRecords', card.version === 1],
     ['incompleteCrossings', route.places.some(isIncompleteCrossing)],
+    ['unmappedCrossings', route.places.some(isUnmappedCrossing)],
   ];
   return conditions.filter(([, applies]) => applies).map(([limitation]) => limitation);
 }

@@ -1,10 +1,8 @@
-import {geoDistance} from 'd3-geo';
 import townData from '../assets/map/towns.json';
 import type {Coordinate} from './types';
 
-const EARTH_RADIUS_KM = 6371;
+const KM_PER_LATITUDE_DEGREE = 111.2;
 const MAX_TOWN_DISTANCE_KM = 50;
-const MAX_LATITUDE_DIFFERENCE = (MAX_TOWN_DISTANCE_KM / EARTH_RADIUS_KM) * (180 / Math.PI);
 
 export interface Town extends Coordinate {
   name: string;
@@ -19,21 +17,17 @@ export const TOWNS: readonly Town[] = townData.names.map((name, index) => ({
 
 /** Null if no bundled town lies within `MAX_TOWN_DISTANCE_KM`. */
 export function findNearestTown({latitude, longitude}: Coordinate): Town | null {
+  // Over such distances the Earth is flat enough for Pythagoras.
+  const kmPerLongitudeDegree = KM_PER_LATITUDE_DEGREE * Math.cos((latitude * Math.PI) / 180);
   let nearestTown: Town | null = null;
-  let nearestDistanceKm = MAX_TOWN_DISTANCE_KM;
-  // A degree of longitude is shorter than one of latitude by the cosine of the latitude.
-  const maxLongitudeDifference = MAX_LATITUDE_DIFFERENCE / Math.cos((latitude * Math.PI) / 180);
+  let minSquaredDistance = MAX_TOWN_DISTANCE_KM ** 2;
   for (const town of TOWNS) {
-    if (
-      Math.abs(town.latitude - latitude) < MAX_LATITUDE_DIFFERENCE &&
-      Math.abs(town.longitude - longitude) < maxLongitudeDifference
-    ) {
-      const distanceKm =
-        geoDistance([longitude, latitude], [town.longitude, town.latitude]) * EARTH_RADIUS_KM;
-      if (distanceKm < nearestDistanceKm) {
-        nearestTown = town;
-        nearestDistanceKm = distanceKm;
-      }
+    const northKm = (town.latitude - latitude) * KM_PER_LATITUDE_DEGREE;
+    const eastKm = (town.longitude - longitude) * kmPerLongitudeDegree;
+    const squaredDistance = northKm * northKm + eastKm * eastKm;
+    if (squaredDistance < minSquaredDistance) {
+      nearestTown = town;
+      minSquaredDistance = squaredDistance;
     }
   }
   return nearestTown;

@@ -46,11 +46,12 @@ interface Props {
   /** In screen coordinates, like `paths` and the labels. */
   box: Box;
   paths: MapPaths;
+  routeWidth: number;
   countries: MapLabel[];
   towns: TownLabel[];
 }
 
-export function MapCanvas({box, paths, countries, towns}: Props): ReactElement {
+export function MapCanvas({box, paths, routeWidth, countries, towns}: Props): ReactElement {
   const palette = useMapPalette();
   const {left, top} = box;
   const width = box.right - left;
@@ -64,8 +65,8 @@ export function MapCanvas({box, paths, countries, towns}: Props): ReactElement {
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
         <Path d={paths.land} fill={palette.land} stroke={palette.coast} strokeWidth={1} />
         <Path d={paths.borders} stroke={palette.border} strokeWidth={1} />
-        <Path d={paths.route} stroke={palette.casing} strokeWidth={7} />
-        <Path d={paths.route} stroke={palette.route} strokeWidth={3.5} />
+        <Path d={paths.route} stroke={palette.casing} strokeWidth={routeWidth * 2} />
+        <Path d={paths.route} stroke={palette.route} strokeWidth={routeWidth} />
       </G>
       {countries.map(country => (
         <HaloText

@@ -17,6 +17,8 @@ import {usePinTitle} from './usePinTitle';
 
 /** In dp: what is drawn beyond each edge for a pan. Android holds the canvas as one bitmap. */
 const OVERSCAN = 120;
+/** A longer route repeats its roads, and is drawn thinner to keep the trips apart. */
+const DENSE_ROUTE_POINT_COUNT = 120;
 
 interface Props extends Pick<MapProps, 'route' | 'size' | 'selectedPlaceIndex' | 'onPinPress'> {
   /** The transform at which the map is drawn. */
@@ -84,7 +86,12 @@ export function MapDrawing(props: Props): ReactElement {
           crossingCount: formatNumber(route.crossingCount),
         })}
         style={StyleSheet.absoluteFill}>
-        <MapCanvas box={canvasBox} paths={paths} {...labels} />
+        <MapCanvas
+          box={canvasBox}
+          paths={paths}
+          routeWidth={route.points.length > DENSE_ROUTE_POINT_COUNT ? 1.75 : 3.5}
+          {...labels}
+        />
       </View>
       {stackedPins.map(pin => (
         <MapPin

@@ -4,12 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Touchable} from '../../components/Touchable';
 import {PIN_LABEL_HEIGHT, PIN_LABEL_OFFSET, type PositionedPin} from '../../map/pinLabels';
+import type {PointKind} from '../../map/route';
 import {applyOpacity, MIN_TOUCH_SIZE, RADII, SPACING} from '../../theme/tokens';
 import {PIN_COLORS, useMapPalette} from './mapPalette';
 import {PLACE_ICONS} from './placeIcons';
 
 const LABEL_ROW_WIDTH = 280;
 const POINTER_SIZE = 8;
+/** These keep their icon when they stand for a group. Other groups show their count. */
+const LANDMARK_KINDS: PointKind[] = ['origin', 'destination', 'border'];
 
 interface Props {
   pin: PositionedPin;
@@ -22,12 +25,17 @@ function PinSymbol({pin, isSelected}: Pick<Props, 'pin' | 'isSelected'>): ReactE
   const palette = useMapPalette();
   const {kind} = pin.anchor;
   const color = palette[PIN_COLORS[kind]];
+  const isGroup = pin.locationCount > 1 && !isSelected;
+  const discColors = {backgroundColor: color, borderColor: palette.casing};
   if (kind === 'position' && !isSelected) {
     return <View style={[styles.dot, {backgroundColor: palette.casing, borderColor: color}]} />;
   }
+  if ((kind === 'begin' || kind === 'end') && !isSelected && !isGroup) {
+    return <View style={[styles.stop, discColors]} />;
+  }
   return (
-    <View style={[styles.disc, {backgroundColor: color, borderColor: palette.casing}]}>
-      {pin.locationCount > 1 && !isSelected ? (
+    <View style={[styles.disc, discColors]}>
+      {isGroup && !LANDMARK_KINDS.includes(kind) ? (
         <AppText variant="label" allowFontScaling={false} style={{color: palette.onPin}}>
           {pin.locationCount}
         </AppText>
@@ -90,6 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   dot: {width: 11, height: 11, borderRadius: 6, borderWidth: 2.5},
+  stop: {width: 16, height: 16, borderRadius: 8, borderWidth: 2},
   disc: {
     minWidth: 24,
     height: 24,

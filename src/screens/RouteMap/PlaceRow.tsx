@@ -86,7 +86,7 @@ function PlaceRowContent({places, index, namePlace, isSelected, onSelect}: Props
     <View>
       {startsDay && (
         <AppText role="heading" variant="captionStrong" color="textMuted" style={styles.date}>
-          {capitalizeText(formatDate(date, 'title'))}
+          {capitalizeText(formatDate(date, 'full'))}
         </AppText>
       )}
       {onSelect && hasPosition ? (
