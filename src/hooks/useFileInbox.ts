@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useAppDispatch} from '../redux/hooks';
 import {enqueueFiles} from '../redux/importThunks';
 import {useServices} from './useServices';
@@ -9,12 +9,21 @@ export function useFileInbox(): void {
   const {fileInbox} = useServices();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const [deliveryCount, setDeliveryCount] = useState(0);
+
   useEffect(
     () =>
       fileInbox.subscribe(files => {
         dispatch(enqueueFiles(files));
-        navigation.navigate('Import', {opensPicker: false});
+        setDeliveryCount(count => count + 1);
       }),
-    [dispatch, fileInbox, navigation],
+    [dispatch, fileInbox],
   );
+
+  // Launch files arrive during the mount, and the stack's own mount effect would undo a navigation.
+  useEffect(() => {
+    if (deliveryCount > 0) {
+      navigation.navigate('Import', {opensPicker: false});
+    }
+  }, [deliveryCount, navigation]);
 }

@@ -5,26 +5,25 @@ import {ListRow} from '../../components/ListRow';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {Formatter} from '../../i18n/formatter';
 import type {FileResult} from '../../transfer/types';
-import {describeDamage, describeImportError} from './importTexts';
+import {describeDamage, describeImportError, type Notice} from './importTexts';
 import {STATUS_STYLES} from './statusStyles';
 import {useHolderName} from './useHolderName';
 
-function formatDetail(formatter: Formatter, result: FileResult, holderName: string): string {
+function describeRow(formatter: Formatter, result: FileResult, holderName: string): Notice {
   const {t, formatNumber} = formatter;
   if (result.status === 'rejected') {
-    const {title, message} = describeImportError(formatter, result.error);
-    return `${title}\n${message}`;
+    return describeImportError(formatter, result.error);
   }
   if (result.status === 'duplicate') {
-    return holderName;
+    return {title: holderName, message: ''};
   }
   const {damage, dayCount, newDayCount} = result.summary;
   const days = t('import.batch.days', {
     found: formatNumber(dayCount),
     added: formatNumber(newDayCount),
   });
-  const damageLines = damage ? [describeDamage(formatter, damage).title] : [];
-  return [holderName, days, ...damageLines].join('\n');
+  const message = damage ? `${days}\n${describeDamage(formatter, damage).title}` : days;
+  return {title: holderName, message};
 }
 
 interface Props {
@@ -36,14 +35,15 @@ interface Props {
 export function ResultRow({result, onSelect}: Props): ReactElement {
   const formatter = useFormatter();
   const {t} = formatter;
-  const holderName = useHolderName(result);
+  const {title, message} = describeRow(formatter, result, useHolderName(result));
+  const fileName = result.fileName || t('import.unnamedFile');
   const {icon, tone} = STATUS_STYLES[result.status];
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={result.fileName || t('import.unnamedFile')}
+      title={title}
       badges={<Chip tone={tone} label={t(`import.statuses.${result.status}`)} />}
-      subtitle={formatDetail(formatter, result, holderName)}
+      subtitle={message ? `${fileName}\n${message}` : fileName}
       onPress={onSelect && (() => onSelect(result))}
     />
   );
