@@ -32,7 +32,7 @@ export function getDeadlineState(
   return restInProgress && restInProgress.startTime <= deadlineTime ? 'started' : 'overdue';
 }
 
-/** The regular rest of 11 h comes first for as long as it is possible. */
+/** The regular rest of 11 h comes first, unless it was missed or only 9 h are still possible. */
 function selectDailyRest(
   status: ComplianceStatus,
   currentTime: EpochMinute,
@@ -44,7 +44,9 @@ function selectDailyRest(
     return 'noReductionLeft';
   }
   const state = getDeadlineState(status.latestRegularDailyRestStartTime, status, currentTime);
-  return state === 'upcoming' || state === 'started' ? 'regular' : 'reduced';
+  const isOnlyReducedPossible =
+    state === 'elapsed' && status.latestDailyRestStartTime >= currentTime;
+  return state === 'overdue' || isOnlyReducedPossible ? 'reduced' : 'regular';
 }
 
 export function describeRestDeadlines(

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {RuleNotice} from '../../rules/types';
 import {Banner} from '../Banner';
-import {formatWarningTime} from './warningTexts';
+import {formatWarningPeriod} from './warningTexts';
 
 /** One neutral banner per notice. The parent sets the gap between them. */
 export function NoticeList({notices}: {notices: RuleNotice[]}): ReactElement {
@@ -16,8 +16,7 @@ export function NoticeList({notices}: {notices: RuleNotice[]}): ReactElement {
           tone="neutral"
           title={t(`warnings.notice.${kind}`)}
           message={t('warnings.notice.message', {
-            start: formatWarningTime(period.startTime, formatter),
-            end: formatWarningTime(period.endTime, formatter),
+            period: formatWarningPeriod(period, formatter),
             duration: formatDuration(unknownMinutes),
           })}
         />

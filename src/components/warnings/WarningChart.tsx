@@ -9,7 +9,7 @@ import type {Period} from '../../timeline/types';
 import {ActivityIcon} from '../ActivityIcon';
 import {ActivityStrip} from '../ActivityStrip';
 import {AppText} from '../AppText';
-import {formatWarningTime} from './warningTexts';
+import {formatWarningPeriod, formatWarningTime} from './warningTexts';
 
 interface Props {
   summary: PeriodSummary;
@@ -28,7 +28,7 @@ export function WarningChart({summary, excessPeriod}: Props): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={t('warnings.chartLabel', {start, end})}
+      aria-label={t('warnings.chartLabel', {period: formatWarningPeriod(period, formatter)})}
       style={styles.chart}>
       {excessPeriod && (
         <View style={styles.excessTrack}>

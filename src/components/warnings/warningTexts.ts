@@ -2,15 +2,24 @@
 import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES, REDUCED_DAILY_REST_MINUTES} from '../../rules/limits';
 import type {ContinuousDrivingDetails, DailyRestDetails, RuleWarning} from '../../rules/types';
+import {getLocalDate} from '../../timeline/localDates';
 import {getDuration} from '../../timeline/time';
-import type {EpochMinute} from '../../timeline/types';
+import type {EpochMinute, Period} from '../../timeline/types';
 
 /** The placeholders that the texts of all rules share. */
-type WarningValues = Record<'actual' | 'limit' | 'difference' | 'start' | 'end', string>;
+type WarningValues = Record<'actual' | 'limit' | 'difference' | 'start' | 'end' | 'period', string>;
 
 /** `Mon 22 Jun, 06:10`. */
 export function formatWarningTime(time: EpochMinute, formatter: Formatter): string {
   return formatter.formatDateTime(time, 'weekdayDayMonth');
+}
+
+/** `Mon 22 Jun, 06:10 – 11:10`. The end has its own date if that differs. */
+export function formatWarningPeriod({startTime, endTime}: Period, formatter: Formatter): string {
+  const {timeZone, formatTime} = formatter;
+  const isOneDay = getLocalDate(startTime, timeZone) === getLocalDate(endTime, timeZone);
+  const endText = isOneDay ? formatTime(endTime) : formatWarningTime(endTime, formatter);
+  return `${formatWarningTime(startTime, formatter)} – ${endText}`;
 }
 
 function formatValues(warning: RuleWarning, formatter: Formatter): WarningValues {
@@ -21,6 +30,7 @@ function formatValues(warning: RuleWarning, formatter: Formatter): WarningValues
     difference: formatter.formatDuration(Math.abs(actualMinutes - limitMinutes)),
     start: formatWarningTime(period.startTime, formatter),
     end: formatWarningTime(period.endTime, formatter),
+    period: formatWarningPeriod(period, formatter),
   };
 }
 

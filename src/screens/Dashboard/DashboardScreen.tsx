@@ -33,6 +33,14 @@ function DashboardContent({holder, dashboard}: ContentProps): ReactElement {
   const {status, runningActivity, recentDays, recentWarnings} = dashboard;
   const variant = getOverviewVariant(status, useCurrentTime());
   const isOutdated = variant.kind === 'outdated';
+  const restCard = status.restInProgress && (
+    <RestProgressCard
+      rest={status.restInProgress}
+      dataEndTime={status.evaluationTime}
+      isOutdated={isOutdated}
+      isCardOut={runningActivity === 'unknown'}
+    />
+  );
   return (
     <ScreenScrollView>
       <DataAgeBanner dataEndTime={status.evaluationTime} />
@@ -42,14 +50,9 @@ function DashboardContent({holder, dashboard}: ContentProps): ReactElement {
         <OverviewCard status={status} variant={variant} />
       )}
       <CompensationList compensations={status.openCompensations} />
-      {status.restInProgress && (
-        <RestProgressCard
-          rest={status.restInProgress}
-          dataEndTime={status.evaluationTime}
-          isOutdated={isOutdated}
-        />
-      )}
+      {variant.kind === 'mustRest' && restCard}
       <DrivingLeftCard status={status} isOutdated={isOutdated} />
+      {variant.kind !== 'mustRest' && restCard}
       <StatusDetails status={status} runningActivity={runningActivity} />
       <RecentDaysCard days={recentDays} lastImportTime={holder.lastImportTime} />
       <ReminderList holder={holder} />

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {ActivityIcon} from '../../components/ActivityIcon';
 import {AppText} from '../../components/AppText';
 import {useFormatter} from '../../hooks/useFormatter';
 import {MAX_CONTINUOUS_DRIVING_MINUTES} from '../../rules/limits';
@@ -34,7 +33,7 @@ export function DrivingGauge({status}: {status: ComplianceStatus}): ReactElement
   const {colors} = useTheme();
   const {drivingAllowedMinutes: minutes} = status;
   const time = formatTime(status.evaluationTime);
-  const isUpperBound = minutes > 0 && status.incomplete.drivingAllowed;
+  const isUpperBound = status.incomplete.drivingAllowed;
   const stroke = {fill: 'none', strokeWidth: STROKE_WIDTH, strokeLinecap: 'round'} as const;
   return (
     <View
@@ -47,15 +46,13 @@ export function DrivingGauge({status}: {status: ComplianceStatus}): ReactElement
       style={styles.gauge}>
       <Svg width={SIZE} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Path {...stroke} d={createArcPath(1)} stroke={colors.onStrongTrack} />
-        {minutes > 0 && (
-          <Path
-            {...stroke}
-            d={createArcPath(minutes / MAX_CONTINUOUS_DRIVING_MINUTES)}
-            stroke={colors.onStrongAccent}
-          />
-        )}
+
+        <Path
+          {...stroke}
+          d={createArcPath(minutes / MAX_CONTINUOUS_DRIVING_MINUTES)}
+          stroke={colors.onStrongAccent}
+        />
       </Svg>
-      {minutes === 0 && <ActivityIcon category="rest" size={22} color="onStrongAccent" />}
       {isUpperBound && (
         <AppText variant="smallLabel" color="onStrongMuted" maxFontSizeMultiplier={1}>
           {t('dashboard.overview.atMost')}

@@ -63,10 +63,14 @@ function CounterRow({
         <View style={styles.label}>
           <AppText variant="rowTitle">{label}</AppText>
           {!isOutdated && status.drivingLimit === name && (
-            <Chip tone="caution" label={t('dashboard.drivingLeft.nextLimit')} />
-          )}
-          {!!extensionText && (
-            <Chip tone={isOutdated ? 'neutral' : 'accent'} label={extensionText} />
+            <Chip
+              tone="caution"
+              label={
+                remainingMinutes === 0
+                  ? t('dashboard.drivingLeft.limitReached')
+                  : t('dashboard.drivingLeft.nextLimit')
+              }
+            />
           )}
         </View>
         <AppText variant="bodyStrong" color={isOutdated ? 'textMuted' : 'text'} align="right">
@@ -77,6 +81,11 @@ function CounterRow({
         fraction={remainingMinutes / limitMinutes}
         color={isOutdated ? 'unknown' : 'driving'}
       />
+      {!!extensionText && (
+        <AppText variant="caption" color="textMuted">
+          {extensionText}
+        </AppText>
+      )}
     </View>
   );
 }

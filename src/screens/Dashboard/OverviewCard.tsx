@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {ActivityIcon} from '../../components/ActivityIcon';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {formatNextAction, listLimitNotes} from '../../components/compliance/limitNotes';
@@ -9,7 +10,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {ComplianceStatus} from '../../rules/types';
 import {createStylesHook} from '../../theme/ThemeProvider';
-import {SPACING} from '../../theme/tokens';
+import {RADII, SPACING} from '../../theme/tokens';
 import {getLocalDate} from '../../timeline/localDates';
 import {DrivingGauge} from './DrivingGauge';
 import {RestDeadlineColumns} from './RestDeadlineColumns';
@@ -38,7 +39,20 @@ export function OverviewCard({status, variant}: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <DrivingGauge status={status} />
+        {mayDrive ? (
+          <DrivingGauge status={status} />
+        ) : (
+          <View accessible style={styles.restBadge}>
+            <ActivityIcon category="rest" size={34} color="caution" />
+            <AppText
+              variant="captionStrong"
+              color="caution"
+              align="center"
+              maxFontSizeMultiplier={1.2}>
+              {t('dashboard.overview.noDrivingLeft')}
+            </AppText>
+          </View>
+        )}
         <View accessible style={[styles.answer, {flexBasis: MIN_ANSWER_WIDTH * fontScale}]}>
           <AppText variant="rowTitle" color="onStrongMuted">
             {mayDrive
@@ -78,6 +92,16 @@ export function OverviewCard({status, variant}: Props): ReactElement {
 const useStyles = createStylesHook(colors => ({
   card: {backgroundColor: colors.overviewCard},
   summary: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.margin},
+  restBadge: {
+    width: 108,
+    minHeight: 104,
+    padding: SPACING.small,
+    borderRadius: RADII.card,
+    backgroundColor: colors.cautionBackground,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.tiny,
+  },
   answer: {flexGrow: 1, flexShrink: 1},
   time: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6},
   note: {flexDirection: 'row', gap: 6},

@@ -28,7 +28,7 @@ export function RecentWarnings({holderId, warnings}: Props): ReactElement {
       {hiddenCount > 0 && (
         <Button
           variant="neutral"
-          label={t('dashboard.recentWarnings.showAll', {count: hiddenCount})}
+          label={t('dashboard.recentWarnings.showMore', {count: hiddenCount})}
           onPress={() => setIsExpanded(true)}
         />
       )}

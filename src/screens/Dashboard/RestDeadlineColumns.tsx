@@ -11,7 +11,7 @@ import {createStylesHook} from '../../theme/ThemeProvider';
 import {SPACING} from '../../theme/tokens';
 
 /** At a font scale of 1. With less room the columns are stacked. */
-const MIN_COLUMN_WIDTH = 120;
+const MIN_COLUMN_WIDTH = 136;
 
 interface Props {
   status: ComplianceStatus;
@@ -22,7 +22,11 @@ interface Props {
 export function RestDeadlineColumns({status, isMuted = false}: Props): ReactElement {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  const deadlines = describeRestDeadlines(status, useCurrentTime(), useFormatter());
+  const formatter = useFormatter();
+  const {t, formatTime} = formatter;
+  const deadlines = describeRestDeadlines(status, useCurrentTime(), formatter);
+  const {restInProgress, window, evaluationTime} = status;
+  const assumesRestEnd = restInProgress !== null && window.startTime === evaluationTime;
   const captionColor = isMuted ? 'textMuted' : 'onStrongMuted';
   return (
     <View style={[styles.columns, isMuted && styles.mutedColumns]}>
@@ -52,6 +56,11 @@ export function RestDeadlineColumns({status, isMuted = false}: Props): ReactElem
           )}
         </View>
       ))}
+      {assumesRestEnd && (
+        <AppText variant="caption" color={captionColor} style={styles.footnote}>
+          {t('dashboard.deadlines.countedFrom', {time: formatTime(evaluationTime)})}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -68,5 +77,6 @@ const useStyles = createStylesHook(colors => ({
   mutedColumns: {borderTopColor: colors.border},
   column: {flexGrow: 1, flexShrink: 1, gap: 1},
   label: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  footnote: {width: '100%'},
   badge: {marginTop: SPACING.tiny, flexDirection: 'row'},
 }));

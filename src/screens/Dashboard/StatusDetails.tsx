@@ -55,7 +55,11 @@ export function StatusDetails({status, runningActivity}: Props): ReactElement {
       {runningActivity && (
         <DetailRow
           label={t('dashboard.details.runningActivity')}
-          value={t(`activities.${runningActivity}`)}
+          value={
+            runningActivity === 'break'
+              ? t('dashboard.details.breakOrRest')
+              : t(`activities.${runningActivity}`)
+          }
         />
       )}
     </ListGroup>

@@ -12,15 +12,15 @@ import {SPACING} from '../../theme/tokens';
 interface Props {
   isEnabled: boolean;
   activity: AssumedActivity;
-  minutesSinceDataEnd: number;
+  hasTimeSinceDataEnd: boolean;
   onToggle: (isEnabled: boolean) => void;
   onActivityChange: (activity: AssumedActivity) => void;
 }
 
 /** "Assume I'm driving now", and what the driver did between the data end and now. */
 export function AssumptionCard(props: Props): ReactElement {
-  const {isEnabled, activity, minutesSinceDataEnd, onToggle, onActivityChange} = props;
-  const {t, formatDuration} = useFormatter();
+  const {isEnabled, activity, hasTimeSinceDataEnd, onToggle, onActivityChange} = props;
+  const {t} = useFormatter();
   const {colors} = useTheme();
   return (
     <ListGroup>
@@ -37,10 +37,10 @@ export function AssumptionCard(props: Props): ReactElement {
           />
         }
       />
-      {isEnabled && minutesSinceDataEnd > 0 && (
+      {isEnabled && hasTimeSinceDataEnd && (
         <View style={styles.activity}>
           <AppText variant="caption" color="textMuted">
-            {t('planner.sinceDataEnd', {duration: formatDuration(minutesSinceDataEnd)})}
+            {t('planner.sinceDataEnd')}
           </AppText>
           <SegmentedControl
             options={[

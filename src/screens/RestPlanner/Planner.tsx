@@ -47,7 +47,7 @@ export function Planner({recordedTimeline}: {recordedTimeline: Timeline}): React
       <AssumptionCard
         isEnabled={assumesDriving}
         activity={activity}
-        minutesSinceDataEnd={currentTime - dataEndTime}
+        hasTimeSinceDataEnd={currentTime > dataEndTime}
         onToggle={setAssumesDriving}
         onActivityChange={setActivity}
       />

@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
-import {Chip} from '../../components/Chip';
 import {formatNextAction, listLimitNotes} from '../../components/compliance/limitNotes';
 import {describeRestDeadlines} from '../../components/compliance/restDeadlines';
 import {ActivityTile, IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
-import {ListRow} from '../../components/ListRow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/formatter';
 import {FULL_BREAK_MINUTES} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
+import {RequirementRow} from './RequirementRow';
 
 /** Says so if driving ends before the next break, which would otherwise look like the limit. */
 function EarlierLimitBanner({status}: {status: ComplianceStatus}): ReactElement | null {
@@ -22,7 +21,7 @@ function EarlierLimitBanner({status}: {status: ComplianceStatus}): ReactElement 
     return (
       <Banner
         tone="caution"
-        title={t('planner.noDrivingLeft')}
+        title={t('dashboard.overview.noDrivingLeft')}
         message={t('planner.resumeTime', {
           time: formatRelativeTime(drivingResumeTime, currentTime),
         })}
@@ -59,24 +58,24 @@ export function RequirementList({status, isOutdated}: Props): ReactElement {
     <>
       {!isOutdated && <EarlierLimitBanner status={status} />}
       <ListGroup>
-        <ListRow
+        <RequirementRow
           leading={<ActivityTile category="break" />}
-          title={breakTime < currentTime ? t('planner.breakWasDue') : t('planner.nextBreak')}
-          subtitle={
+          label={breakTime < currentTime ? t('planner.breakWasDue') : t('planner.nextBreak')}
+          timeText={capitalizeText(formatRelativeTime(breakTime, currentTime))}
+          lengthText={
             status.requiredBreakMinutes === FULL_BREAK_MINUTES
               ? t('planner.fullBreak')
               : t('planner.secondBreakPart')
           }
-          figure={capitalizeText(formatRelativeTime(breakTime, currentTime))}
+          badge={null}
+          isOutdated={isOutdated}
         />
-        {describeRestDeadlines(status, currentTime, formatter).map(deadline => (
-          <ListRow
-            key={deadline.kind}
-            leading={<IconTile icon={deadline.icon} tone="success" />}
-            title={deadline.label}
-            badges={deadline.badge && <Chip {...deadline.badge} />}
-            subtitle={deadline.lengthText}
-            figure={deadline.timeText}
+        {describeRestDeadlines(status, currentTime, formatter).map(({kind, icon, ...texts}) => (
+          <RequirementRow
+            key={kind}
+            leading={<IconTile icon={icon} tone="success" />}
+            isOutdated={isOutdated}
+            {...texts}
           />
         ))}
       </ListGroup>
