@@ -10,13 +10,9 @@ export interface AppRuntime {
   i18n: I18n;
 }
 
-/** Loads what the first screen needs, and removes the exports of the previous run. */
+/** Loads what the first screen needs. */
 export async function startApp(services: AppServices): Promise<AppRuntime> {
-  const [settings] = await Promise.all([
-    loadSettings(services),
-    // A failed clean-up must not stop the launch; the next launch tries again.
-    Promise.allSettled([services.exportStore.deleteAll()]),
-  ]);
+  const settings = await loadSettings(services);
   const i18n = await createI18n(settings.language);
   return {i18n, store: createAppStore(createStoreContext(services, i18n), settings)};
 }

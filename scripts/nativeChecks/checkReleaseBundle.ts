@@ -1,31 +1,16 @@
-import {readFileSync, statSync} from 'node:fs';
+import {statSync} from 'node:fs';
 import path from 'node:path';
+import {buildReleaseBundle} from './buildReleaseBundle';
 import {inspectBundledModule} from './inspectBundledModule';
-import {PROJECT_ROOT, runHermesCompiler, runReactNativeCli} from './toolchain';
+import {PROJECT_ROOT, runHermesCompiler} from './toolchain';
 import type {NativePlatform} from './toolchain';
 
 const BYTECODE_LIMIT_BYTES = 7_000_000;
 
-interface SourceMap {
-  sources: string[];
-  sourcesContent: string[];
-}
-
 /** Bundles and compiles the app with the options of a native release build. */
 export function checkReleaseBundle(platform: NativePlatform, outputDirectory: string): string[] {
-  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  const sourceMapPath = `${bundlePath}.map`;
+  const {bundlePath, sourceMap} = buildReleaseBundle(platform, outputDirectory);
   const bytecodePath = `${bundlePath}.hbc`;
-  runReactNativeCli([
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${path.join(outputDirectory, `assets-${platform}`)}`,
-  ]);
   runHermesCompiler([
     '-O',
     '-w',
@@ -35,7 +20,7 @@ export function checkReleaseBundle(platform: NativePlatform, outputDirectory: st
     bundlePath,
   ]);
 
-  const {sources, sourcesContent}: SourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const {sources, sourcesContent} = sourceMap;
   const failures = sources.flatMap((source, index) =>
     inspectBundledModule(getProjectRelativePath(source), sourcesContent[index]),
   );

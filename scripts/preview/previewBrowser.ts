@@ -75,6 +75,10 @@ export async function openPreview(
     query.append('file', filePath);
   }
   await page.goto(new URL(`app.html?${query}`, serverUrl).href, {timeout: 120_000});
-  await page.locator('#root [role=button]').first().waitFor({timeout: 120_000});
+  try {
+    await page.locator('#root [role=button]').first().waitFor({timeout: 45_000});
+  } catch (cause) {
+    throw new Error(`The preview did not start: ${preview.errors.join('\n')}`, {cause});
+  }
   return preview;
 }

@@ -9,10 +9,15 @@ export interface QueryError {
   code: DatabaseErrorCode;
 }
 
-/** Makes an endpoint's `queryFn` from a function that reads or writes the database. */
+type QueryFunction<Result, Arguments> = (
+  args: Arguments,
+  queryApi: {extra: unknown},
+) => Promise<{data: Result} | {error: QueryError}>;
+
+/** Makes an endpoint's `queryFn` from a function that reads the database. */
 export function createQueryFunction<Result, Arguments>(
   run: (database: SqlDatabase, args: Arguments) => Promise<Result>,
-): (args: Arguments, queryApi: {extra: unknown}) => Promise<{data: Result} | {error: QueryError}> {
+): QueryFunction<Result, Arguments> {
   return async (args, {extra}) => {
     try {
       return {data: await run(await (extra as StoreContext).getDatabase(), args)};
@@ -20,6 +25,13 @@ export function createQueryFunction<Result, Arguments>(
       return {error: {code: getDatabaseErrorCode(error)}};
     }
   };
+}
+
+/** The same for a write without a result. RTK Query does not accept undefined as data. */
+export function createMutationFunction<Arguments>(
+  run: (database: SqlDatabase, args: Arguments) => Promise<void>,
+): QueryFunction<null, Arguments> {
+  return createQueryFunction((database, args) => run(database, args).then(() => null));
 }
 
 /** Each feature injects its endpoints. Every query provides `CardData`; every write invalidates it. */

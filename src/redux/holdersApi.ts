@@ -1,7 +1,7 @@
 import {deleteCardHolder, renameCardHolder} from '../database/cardHolders';
 import {listImportedFiles, type ImportedFile} from '../database/importedFiles';
 import {countRecentWarnings} from '../database/views/countRecentWarnings';
-import {api, createQueryFunction} from './api';
+import {api, createMutationFunction, createQueryFunction} from './api';
 
 const ONE_DAY_SECONDS = 24 * 60 * 60;
 
@@ -17,12 +17,12 @@ export const holdersApi = api.injectEndpoints({
       queryFn: createQueryFunction(listImportedFiles),
       providesTags: ['CardData'],
     }),
-    renameCardHolder: build.mutation<void, {holderId: string; label: string}>({
-      queryFn: createQueryFunction(renameCardHolder),
+    renameCardHolder: build.mutation<null, {holderId: string; label: string}>({
+      queryFn: createMutationFunction(renameCardHolder),
       invalidatesTags: ['CardData'],
     }),
-    deleteCardHolder: build.mutation<void, string>({
-      queryFn: createQueryFunction(deleteCardHolder),
+    deleteCardHolder: build.mutation<null, string>({
+      queryFn: createMutationFunction(deleteCardHolder),
       invalidatesTags: ['CardData'],
     }),
   }),

@@ -53,7 +53,7 @@ export interface ExportedFile {
   mimeType: string;
 }
 
-/** The cache directory for exports. Each `name` must come from `createSafeFileName`. */
+/** The cache directory for exports, emptied at launch. Each `name` is from `createSafeFileName`. */
 export interface ExportStore {
   /** Writes a string as UTF-8. An existing file of that name is replaced. */
   writeFile(name: string, mimeType: string, content: string | Uint8Array): Promise<ExportedFile>;

@@ -4,7 +4,7 @@ import {getLocalDate} from '../../timeline/localDates';
 import {convertSecondsToTime} from '../../timeline/time';
 import type {CardHolder, EpochMinute} from '../../timeline/types';
 
-/** Cards expire at 23:59:59 UTC, so a local date would be one day later than the printed one. */
+/** In UTC: many cards expire at 23:59:59, where a local date would differ from the printed one. */
 export function formatExpiryDate({formatDate}: Formatter, {expirySeconds}: CardHolder): string {
   return expirySeconds === null
     ? MISSING_VALUE
