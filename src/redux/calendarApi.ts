@@ -8,7 +8,7 @@ import {
 import {loadDay, type DayArguments, type DayView} from '../database/views/loadDay';
 import {api, createQueryFunction} from './api';
 
-const calendarApi = api.injectEndpoints({
+export const calendarApi = api.injectEndpoints({
   endpoints: build => ({
     getMonth: build.query<CalendarPeriod, CalendarArguments>({
       queryFn: createQueryFunction(loadMonth),

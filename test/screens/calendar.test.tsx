@@ -152,6 +152,15 @@ describe('the week view', () => {
     expect(screen.getByText('Fri 27 Feb, 13:00 – Mon 2 Mar, 08:00')).toBeOnTheScreen();
   });
 
+  it('opens the weekly report', async () => {
+    await openCalendar(WEEKEND_CARD);
+    await pressControl('Week', 'radio');
+
+    await pressControl('Weekly report');
+
+    expect(await screen.findByRole('heading', {name: 'Weekly summary'})).toBeOnTheScreen();
+  });
+
   it('shows both figures where the legal week differs from the local one', async () => {
     await openCalendar(
       {startTime: '2026-06-21T22:00Z', activities: [['driving', 200]]},

@@ -136,7 +136,7 @@ describe('vehicles, places and events', () => {
   it('lists the events of the day', async () => {
     await openTuesday({...MORNING_SHIFT_CARD, events: [{kind: 'event', code: 0x05}]});
 
-    await pressControl('Events (1)', 'radio');
+    await pressControl('Events', 'radio');
 
     expect(screen.getByText('Card inserted while driving')).toBeOnTheScreen();
   });
@@ -167,5 +167,18 @@ describe('moving between days', () => {
     await pressDayCell(fullDate);
 
     expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+  });
+});
+
+describe('the header actions', () => {
+  it.each([
+    ['Daily report', 'Daily report'],
+    ['Route map', 'Route'],
+  ])('opens the %s', async (actionName, screenTitle) => {
+    await openTuesday(MORNING_SHIFT_CARD);
+
+    await pressControl(actionName);
+
+    expect(await screen.findByRole('heading', {name: screenTitle})).toBeOnTheScreen();
   });
 });

@@ -37,7 +37,7 @@ describe('the day graph', () => {
 
     await tapGraph(10 / 24);
 
-    expect(getReadout()).toHaveTextContent('Driving08:00 – 12:30 · 4 h 30 min');
+    expect(getReadout()).toHaveTextContent('Driving08:00 – 12:304 h 30 min');
   });
 
   it('selects the tapped segment in the timeline', async () => {
@@ -53,7 +53,7 @@ describe('the day graph', () => {
 
     await pressControl(/12:30 – 13:15/);
 
-    expect(getReadout()).toHaveTextContent('Break12:30 – 13:15 · 45 min');
+    expect(getReadout()).toHaveTextContent('Break12:30 – 13:1545 min');
   });
 
   it('steps through the segments with buttons', async () => {
@@ -80,7 +80,7 @@ describe('the day graph', () => {
     }
     await tapGraph(0.54);
 
-    expect(getReadout()).toHaveTextContent('Other work12:00 – 12:01 · 1 min');
+    expect(getReadout()).toHaveTextContent('Other work12:00 – 12:011 min');
   });
 
   it('marks the period of a warning', async () => {

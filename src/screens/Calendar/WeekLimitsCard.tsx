@@ -25,7 +25,7 @@ function LimitRow({label, usedMinutes, limitMinutes}: LimitProps): ReactElement 
   });
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.limit}>
-      <View style={styles.limitText}>
+      <View>
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
@@ -82,12 +82,5 @@ export function WeekLimitsCard({week}: {week: CalendarWeek}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  limit: {gap: 6},
-  limitText: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.small,
-  },
+  limit: {gap: SPACING.tiny},
 });

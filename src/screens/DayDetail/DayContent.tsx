@@ -63,7 +63,7 @@ function useSectionOptions({summary, vehicleUses, places, events}: DayView): Opt
     options.push({value: 'records', label: t('day.sections.records')});
   }
   if (events.length > 0) {
-    options.push({value: 'events', label: t('day.sections.events', {number: events.length})});
+    options.push({value: 'events', label: t('day.sections.events')});
   }
   return options;
 }

@@ -8,7 +8,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {RADII, SPACING} from '../../theme/tokens';
 import {getDuration} from '../../timeline/time';
-import {getEntryTitle, joinDetails} from './dayDetailTexts';
+import {getEntryTitle} from './dayDetailTexts';
 
 interface Props {
   entries: DayEntry[];
@@ -41,12 +41,12 @@ export function EntryReadout({entries, selectedEntry, onSelect}: Props): ReactEl
                 {getEntryTitle(formatter, selectedEntry)}
               </AppText>
             </View>
-            <AppText variant="caption" align="center">
-              {joinDetails([
-                formatTimeRange(selectedEntry),
-                formatDuration(getDuration(selectedEntry)),
-              ])}
-            </AppText>
+            <View style={styles.figures}>
+              <AppText variant="caption">{formatTimeRange(selectedEntry)}</AppText>
+              <AppText variant="captionStrong">
+                {formatDuration(getDuration(selectedEntry))}
+              </AppText>
+            </View>
           </>
         ) : (
           <AppText variant="caption" color="textMuted" align="center">
@@ -74,5 +74,11 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
   },
   text: {flex: 1, paddingVertical: SPACING.tiny},
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.small,
+  },
   title: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny},
 }));
