@@ -1,4 +1,5 @@
 import {Portal, PortalProvider} from '@gorhom/portal';
+import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -37,8 +38,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Covers the whole app, tab bar included, for as long as it is mounted. */
-export function Overlay({onClose, children}: Props): ReactElement {
+function VisibleOverlay({onClose, children}: Props): ReactElement {
   const setOverlayCount = useContext(SetOverlayCountContext);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -68,6 +68,14 @@ export function Overlay({onClose, children}: Props): ReactElement {
       </Animated.View>
     </Portal>
   );
+}
+
+/**
+ * Covers the whole app, tab bar included, for as long as it is mounted. It is hidden while another
+ * screen covers its own, as Import does when a file arrives from another app.
+ */
+export function Overlay(props: Props): ReactElement | null {
+  return useIsFocused() ? <VisibleOverlay {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import {unzlibSync} from 'fflate';
 import type {CardDamage, EpochSecond} from '../card/types';
 import type {SqlDatabase} from '../services/types';
 import type {EpochMinute} from '../timeline/types';
+import {readCompressedFile} from './backupFiles';
 
 export interface ImportedFile {
   id: string;
@@ -57,12 +58,5 @@ export async function findFileBySha256(
 
 /** The file byte for byte as it was imported. */
 export async function readOriginalFile(database: SqlDatabase, fileId: string): Promise<Uint8Array> {
-  const rows = await database.query<{zlibBytes: Uint8Array}>(
-    'SELECT zlib_bytes AS zlibBytes FROM original_files WHERE file_id = ?',
-    [fileId],
-  );
-  if (rows.length === 0) {
-    throw new Error(`No original file is stored for fileId ${fileId}`);
-  }
-  return unzlibSync(rows[0].zlibBytes);
+  return unzlibSync(await readCompressedFile(database, fileId));
 }

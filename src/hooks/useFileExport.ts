@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import type {ExportedFile, HandoverResult} from '../services/types';
+import {yieldToEventLoop} from '../services/yieldToEventLoop';
 import {useServices} from './useServices';
 
 export interface ExportRequest {
@@ -75,7 +76,7 @@ export function useFileExport(): FileExporter {
     setState({status: 'creating', request});
     try {
       // Lets the spinner appear before the work blocks the JavaScript thread.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       const files = await request.createFiles();
       return request.sharesAtOnce
         ? await handOverFiles(request, files, 'share')

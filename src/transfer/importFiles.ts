@@ -1,12 +1,12 @@
 import {MAX_CARD_FILE_BYTES} from '../card/limits';
 import type {IncomingFile} from '../services/types';
+import {yieldToEventLoop} from '../services/yieldToEventLoop';
 import {MANIFEST_FILE_NAME} from './backup/manifest';
 import {detectFileFormat, FORMAT_HEADER_BYTES} from './fileFormats';
 import {importCardFile, type ImportContext} from './importCardFile';
 import {MAX_ARCHIVE_BYTES, MAX_NAME_LENGTH} from './limits';
 import {getEntryName, openArchive, type OpenedArchive} from './openArchive';
 import type {FileResult, ImportError, ImportOutcome, Rejection} from './types';
-import {yieldToEventLoop} from './yieldToEventLoop';
 import {extractEntry} from './zip/extractEntry';
 import type {ZipEntry} from './zip/readDirectory';
 

@@ -1,5 +1,6 @@
 import SystemDateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {NavigationContainer} from '@react-navigation/native';
 import {OverlayProvider} from '../../src/components/Overlay';
 import {IosDateTimePicker} from '../../src/services/native/IosDateTimePicker';
 import type {DateTimePickerProps} from '../../src/services/types';
@@ -15,9 +16,11 @@ function renderPicker(overrides: Partial<DateTimePickerProps> = {}) {
   const props = createPickerProps(overrides);
   render(
     <ThemeProvider appearance="dark">
-      <OverlayProvider>
-        <IosDateTimePicker {...props} />
-      </OverlayProvider>
+      <NavigationContainer>
+        <OverlayProvider>
+          <IosDateTimePicker {...props} />
+        </OverlayProvider>
+      </NavigationContainer>
     </ThemeProvider>,
   );
   return props;

@@ -1,5 +1,6 @@
 import {findWarnings} from '../../rules/findWarnings';
 import type {SqlDatabase} from '../../services/types';
+import {yieldToEventLoop} from '../../services/yieldToEventLoop';
 import {MINUTES_PER_DAY} from '../../timeline/time';
 import {listCardHolders} from '../cardHolders';
 import {loadHistory} from '../loadHistory';
@@ -11,8 +12,7 @@ export async function countRecentWarnings(database: SqlDatabase): Promise<Record
   const counts: Record<string, number> = {};
   for (const {id, dataPeriod} of await listCardHolders(database)) {
     if (dataPeriod) {
-      // Lets the list render and respond between two holders.
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       const period = {startTime: dataPeriod.endTime - RECENT_MINUTES, endTime: dataPeriod.endTime};
       const {timeline} = await loadHistory(database, id, period);
       counts[id] = findWarnings(timeline, period).length;

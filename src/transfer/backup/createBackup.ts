@@ -2,7 +2,7 @@ import {unzlibSync, Zip, ZipPassThrough, type ZipInputFile} from 'fflate';
 import {listBackupFiles, readCompressedFile, type BackupFile} from '../../database/backupFiles';
 import {createSafeFileName} from '../../reports/fileName';
 import type {ExportedFile, ExportStore, SqlDatabase} from '../../services/types';
-import {yieldToEventLoop} from '../yieldToEventLoop';
+import {yieldToEventLoop} from '../../services/yieldToEventLoop';
 import {computeCrc32} from '../zip/crc32';
 import {DEFLATE_METHOD} from '../zip/extractEntry';
 import {encodeManifest, MANIFEST_FILE_NAME} from './manifest';
