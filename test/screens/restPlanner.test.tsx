@@ -51,6 +51,7 @@ describe('the requirements', () => {
   it('says that outdated times are no permission to drive', async () => {
     await openPlanner('2026-06-25T18:00Z');
 
+    expect(screen.getByText('At 12:45 you had 1 h 30 min left')).toBeOnTheScreen();
     expect(screen.getByText(/do not say whether you may drive now/)).toBeOnTheScreen();
   });
 });

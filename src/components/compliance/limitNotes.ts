@@ -1,6 +1,7 @@
 import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
+import {formatUpperBound} from './upperBound';
 
 /** What the allowed driving depends on: an extension, a reduction, a crew or missing history. */
 export function listLimitNotes(status: ComplianceStatus, {t, formatTime}: Formatter): string[] {
@@ -36,4 +37,22 @@ export function formatNextAction(status: ComplianceStatus, {t, formatDuration}: 
   return t(`dashboard.overview.then.${status.drivingLimit}`, {
     duration: formatDuration(status.requiredBreakMinutes),
   });
+}
+
+/** `At 13:30 you had 1 h 30 min left`, for a status that no longer applies. */
+export function formatPastAllowance(
+  status: ComplianceStatus,
+  {t, formatTime, formatDuration}: Formatter,
+): string {
+  const {evaluationTime, drivingAllowedMinutes, incomplete} = status;
+  const time = formatTime(evaluationTime);
+  if (drivingAllowedMinutes === 0) {
+    return t('dashboard.overview.hadNoneLeft', {time});
+  }
+  const duration = formatUpperBound(
+    formatDuration(drivingAllowedMinutes),
+    incomplete.drivingAllowed,
+    t,
+  );
+  return t('dashboard.overview.hadLeft', {time, duration});
 }

@@ -6,7 +6,7 @@ import {useFormatter} from '../../hooks/useFormatter';
 import {MAX_CONTINUOUS_DRIVING_MINUTES} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
 import {useTheme} from '../../theme/ThemeProvider';
-import {formatUpperBound} from './upperBound';
+import {formatUpperBound} from '../../components/compliance/upperBound';
 
 const SIZE = 120;
 const STROKE_WIDTH = 10;

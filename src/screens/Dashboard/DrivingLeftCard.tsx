@@ -11,7 +11,7 @@ import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
-import {formatUpperBound} from './upperBound';
+import {formatUpperBound} from '../../components/compliance/upperBound';
 
 const COUNTER_NAMES = [
   'continuousDriving',

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {formatPastAllowance} from '../../components/compliance/limitNotes';
 import {Icon} from '../../components/Icon';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
@@ -11,16 +12,14 @@ import {capitalizeText} from '../../i18n/formatter';
 import type {ComplianceStatus} from '../../rules/types';
 import {SPACING} from '../../theme/tokens';
 import {RestDeadlineColumns} from './RestDeadlineColumns';
-import {formatUpperBound} from './upperBound';
 
 /** States the past, so that an outdated value cannot be read as permission to drive now. */
 export function OutdatedOverviewCard({status}: {status: ComplianceStatus}): ReactElement {
-  const {t, formatTime, formatDuration, formatRelativeDate, formatRelativeTime} = useFormatter();
+  const formatter = useFormatter();
+  const {t, formatRelativeDate, formatRelativeTime} = formatter;
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const {evaluationTime, drivingAllowedMinutes, drivingResumeTime, incomplete} = status;
-  const time = formatTime(evaluationTime);
-  const duration = formatDuration(drivingAllowedMinutes);
+  const {evaluationTime, drivingResumeTime, isCrew} = status;
   return (
     <Card>
       <View accessible style={styles.summary}>
@@ -31,12 +30,7 @@ export function OutdatedOverviewCard({status}: {status: ComplianceStatus}): Reac
           </AppText>
         </View>
         <AppText variant="headline" color="textMuted">
-          {drivingResumeTime === null
-            ? t('dashboard.overview.hadLeft', {
-                time,
-                duration: formatUpperBound(duration, incomplete.drivingAllowed, t),
-              })
-            : t('dashboard.overview.hadNoneLeft', {time})}
+          {formatPastAllowance(status, formatter)}
         </AppText>
         {drivingResumeTime !== null && (
           <AppText variant="captionStrong">
@@ -61,6 +55,11 @@ export function OutdatedOverviewCard({status}: {status: ComplianceStatus}): Reac
         />
       </View>
       <RestDeadlineColumns status={status} isMuted />
+      {isCrew && (
+        <AppText variant="caption" color="textMuted">
+          {t('dashboard.overview.crew')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import {formatWarningTime} from '../../components/warnings/warningTexts';
 import {useFormatter} from '../../hooks/useFormatter';
 import {MAX_EXTENSION_COUNT, MAX_REDUCTION_COUNT} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
-import {formatUpperBound} from './upperBound';
+import {formatUpperBound} from '../../components/compliance/upperBound';
 
 interface Props {
   status: ComplianceStatus;

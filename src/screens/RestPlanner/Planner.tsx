@@ -51,7 +51,6 @@ export function Planner({recordedTimeline}: {recordedTimeline: Timeline}): React
         onToggle={setAssumesDriving}
         onActivityChange={setActivity}
       />
-      {isOutdated && !assumesDriving && <Banner tone="neutral" message={t('planner.outdated')} />}
       {dataAge === 'stale' && assumesDriving && (
         <Banner tone="caution" message={t('planner.assumedStale')} />
       )}

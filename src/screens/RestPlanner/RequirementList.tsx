@@ -1,6 +1,10 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../components/Banner';
-import {formatNextAction, listLimitNotes} from '../../components/compliance/limitNotes';
+import {
+  formatNextAction,
+  formatPastAllowance,
+  listLimitNotes,
+} from '../../components/compliance/limitNotes';
 import {describeRestDeadlines} from '../../components/compliance/restDeadlines';
 import {ActivityTile, IconTile} from '../../components/IconTile';
 import {ListGroup} from '../../components/ListGroup';
@@ -56,7 +60,15 @@ export function RequirementList({status, isOutdated}: Props): ReactElement {
   const notes = listLimitNotes(status, formatter);
   return (
     <>
-      {!isOutdated && <EarlierLimitBanner status={status} />}
+      {isOutdated ? (
+        <Banner
+          tone="neutral"
+          title={formatPastAllowance(status, formatter)}
+          message={t('planner.outdated')}
+        />
+      ) : (
+        <EarlierLimitBanner status={status} />
+      )}
       <ListGroup>
         <RequirementRow
           leading={<ActivityTile category="break" />}
