@@ -22,7 +22,7 @@ function renderMarker(marker: TileMapMarker, onPress: (id: number) => void): Rea
       zIndex={isSelected ? 2 : Number(label !== null)}
       onPress={() => onPress(id)}>
       {label !== null && (
-        <View style={[styles.label, {backgroundColor: color}]}>
+        <View collapsable={false} style={[styles.label, {backgroundColor: color}]}>
           <AppText variant="label" color="onStrong" allowFontScaling={false}>
             {label}
           </AppText>
