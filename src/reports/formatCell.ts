@@ -1,20 +1,14 @@
 import {MISSING_VALUE, type Formatter} from '../i18n/formatter';
-import {getUtcOffsetMinutes} from '../timeline/localDates';
-import {getEpochDay} from '../timeline/time';
-import type {Period} from '../timeline/types';
-import type {Cell, Column} from './types';
+import type {Cell, CellValues, Column} from './types';
 
 export function isChartColumn({type}: Column): boolean {
   return type === 'strip' || type === 'bar';
 }
 
 /** `22:10 – 06:30 (+1)` for a period that ends on the next day. */
-function formatTimeRange(period: Period, formatter: Formatter): string {
-  const getLocalDay = (time: number): number =>
-    getEpochDay(time + getUtcOffsetMinutes(time, formatter.timeZone));
-  const dayCount = getLocalDay(period.endTime - 1) - getLocalDay(period.startTime);
-  const text = formatter.formatTimeRange(period);
-  return dayCount > 0 ? `${text} (+${dayCount})` : text;
+function formatTimeRange(value: CellValues['timeRange'], formatter: Formatter): string {
+  const text = formatter.formatTimeRange(value);
+  return value.endDayOffset ? `${text} (+${value.endDayOffset})` : text;
 }
 
 /** The text of a cell in a table of the preview or the PDF. A chart has none. */

@@ -43,8 +43,11 @@ export interface CellValues {
   distance: number;
   date: LocalDate;
   dateTime: EpochMinute;
-  /** Shown as two times of day, so its row or section must state the date. */
-  timeRange: Period;
+  /**
+   * Shown as two times of day, so its row or section must state the date. `endDayOffset` counts
+   * the local midnights inside the period.
+   */
+  timeRange: Period & {endDayOffset?: number};
   /** A chart of one day's activities. The CSV omits it. */
   strip: DaySummary;
   /** A bar whose length is relative to the largest value of its column. The CSV omits it. */

@@ -10,7 +10,6 @@ function createEventColumns({t, formatEventCode}: Formatter): ColumnDefinition<C
     {
       type: 'dateTime',
       label: t('reports.columns.start'),
-      role: 'subtitle',
       getValue: ({beginSeconds}) => convertSecondsToTime(beginSeconds),
     },
     {

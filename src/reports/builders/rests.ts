@@ -35,7 +35,9 @@ function listRestNotes(rest: ClassifiedRest, formatter: Formatter): string[] {
     (rest.isStartCut || (rest.isEndCut && !rest.isInProgress)) && t('reports.rests.cut'),
     isShortInWindow &&
       t('reports.rests.inWindow', {duration: formatDuration(rest.minutesInWindow)}),
-    firstPart && t('reports.rests.firstPart', {duration: formatDuration(getDuration(firstPart))}),
+    firstPart &&
+      !rest.weeklyKind &&
+      t('reports.rests.firstPart', {duration: formatDuration(getDuration(firstPart))}),
     rest.isFerry && t('reports.rests.ferry'),
     rest.isAdditional && rest.weeklyKind === 'reduced' && t('reports.rests.additional'),
     compensation &&

@@ -1,5 +1,11 @@
 import type {Formatter} from '../../i18n/formatter';
-import {getLocalDate, getLocalTime, getRangePeriod} from '../../timeline/localDates';
+import {
+  countDaysBetween,
+  getLocalDate,
+  getLocalTime,
+  getPeriodRange,
+  getRangePeriod,
+} from '../../timeline/localDates';
 import {sumTotals, type ActivityCategory, type Totals} from '../../timeline/totals';
 import type {DateRange} from '../../timeline/types';
 import {listCoverageNotes} from '../notes';
@@ -69,7 +75,10 @@ function createShiftColumns(formatter: Formatter): ColumnDefinition<Shift>[] {
       type: 'timeRange',
       label: t('reports.columns.shift'),
       role: 'subtitle',
-      getValue: ({period}) => period,
+      getValue: ({period}) => {
+        const {firstDate, lastDate} = getPeriodRange(period, timeZone);
+        return {...period, endDayOffset: countDaysBetween(firstDate, lastDate)};
+      },
     },
     ...createShiftTotalsColumns(formatter),
     {

@@ -30,7 +30,6 @@ function createUseColumns({t}: Formatter): ColumnDefinition<VehicleUse>[] {
     {
       type: 'dateTime',
       label: t('reports.columns.start'),
-      role: 'subtitle',
       getValue: getFirstUseTime,
     },
     {

@@ -1,6 +1,6 @@
 /** The parts of a page other than tables and charts. */
 import type {Formatter} from '../../i18n/formatter';
-import {ACTIVITY_CATEGORIES, type Totals} from '../../timeline/totals';
+import {ACTIVITY_CATEGORIES, type ActivityCategory, type Totals} from '../../timeline/totals';
 import type {EpochMinute} from '../../timeline/types';
 import {formatFigure} from '../formatCell';
 import type {Figure, Note, Report} from '../types';
@@ -13,6 +13,7 @@ import {
   CONTENT_WIDTH,
   FIGURE_PADDING,
   ICON_ADVANCE,
+  INNER_GAP,
   NOTE_GAP,
   NOTE_INDENT,
   SIGNATURE_HEIGHT,
@@ -36,7 +37,7 @@ function arrangeInLine(tag: string, parts: [block: Block, width: number][]): Blo
 
 /** Adds the space that separates two sections (`block`) or two parts of one (`inner`). */
 export function addSpaceAbove(block: Block, spacing: 'block' | 'inner'): Block {
-  const height = block.height + (spacing === 'block' ? BLOCK_GAP : 2 * NOTE_GAP);
+  const height = block.height + (spacing === 'block' ? BLOCK_GAP : INNER_GAP);
   return block.html ? {html: `<div class="${spacing}">${block.html}</div>`, height} : EMPTY_BLOCK;
 }
 
@@ -61,26 +62,29 @@ export function createPageHeader(report: Report, formatter: Formatter): Block {
   return {html, height: height + BLOCK_GAP + 2 * BORDER_WIDTH};
 }
 
-export function createPageFooter(
-  page: {number: number; total: number; createdTime: EpochMinute},
+/** Returns the function that creates the footer of a page. Page numbers start at 1. */
+export function createFooterFactory(
+  pageCount: number,
+  createdTime: EpochMinute,
   {t, formatDateTime}: Formatter,
-): Block {
-  const pageNumber = t('reports.pdf.page', {number: page.number, total: page.total});
-  const created = t('reports.pdf.created', {time: formatDateTime(page.createdTime)});
-  const {html, height} = arrangeInLine('footer', [
-    [
-      createTextBlock(t('disclaimer.short'), 'label', FOOTER_DISCLAIMER_WIDTH, 'neutral'),
-      FOOTER_DISCLAIMER_WIDTH,
-    ],
-    [
-      joinBlocks([
-        createTextBlock(pageNumber, 'strongCell', FOOTER_PAGE_WIDTH, 'right'),
-        createTextBlock(created, 'label', FOOTER_PAGE_WIDTH, 'right neutral'),
-      ]),
-      FOOTER_PAGE_WIDTH,
-    ],
-  ]);
-  return {html, height: height + NOTE_GAP + BORDER_WIDTH};
+): (pageNumber: number) => Block {
+  const disclaimer = createTextBlock(
+    t('disclaimer.short'),
+    'label',
+    FOOTER_DISCLAIMER_WIDTH,
+    'neutral',
+  );
+  const createdText = t('reports.pdf.created', {time: formatDateTime(createdTime)});
+  const created = createTextBlock(createdText, 'label', FOOTER_PAGE_WIDTH, 'right neutral');
+  return pageNumber => {
+    const pageText = t('reports.pdf.page', {number: pageNumber, total: pageCount});
+    const page = createTextBlock(pageText, 'strongCell', FOOTER_PAGE_WIDTH, 'right');
+    const {html, height} = arrangeInLine('footer', [
+      [disclaimer, FOOTER_DISCLAIMER_WIDTH],
+      [joinBlocks([page, created]), FOOTER_PAGE_WIDTH],
+    ]);
+    return {html, height: height + NOTE_GAP + BORDER_WIDTH};
+  };
 }
 
 export function createHeading(title: string, subtitle = ''): Block {
@@ -95,17 +99,20 @@ export function createHeading(title: string, subtitle = ''): Block {
 }
 
 /** Each activity's total and the distance. Unknown time appears only if there is some. */
-export function convertTotalsToFigures(totals: Totals, {t}: Formatter): Figure[] {
+export function convertTotalsToFigures(
+  totals: Totals,
+  labels: Record<ActivityCategory | 'distance', string>,
+): Figure[] {
   const categories = ACTIVITY_CATEGORIES.filter(
     category => category !== 'unknown' || totals.minutes.unknown > 0,
   );
   return [
     ...categories.map((category): Figure => ({
-      label: t(`totals.${category}`),
+      label: labels[category],
       category,
       cell: {type: 'duration', value: totals.minutes[category]},
     })),
-    {label: t('totals.distance'), cell: {type: 'distance', value: totals.distanceKm}},
+    {label: labels.distance, cell: {type: 'distance', value: totals.distanceKm}},
   ];
 }
 

@@ -4,8 +4,9 @@ import type {Formatter} from '../../i18n/formatter';
 import {PICTOGRAM_PATHS} from '../../theme/pictograms';
 import {CATEGORY_COLORS, LIGHT_COLORS as COLORS} from '../../theme/tokens';
 import {getHourTicks} from '../../timeline/hourTicks';
-import {getDuration} from '../../timeline/time';
+import {getDuration, MINUTES_PER_DAY} from '../../timeline/time';
 import {ACTIVITY_CATEGORIES, type ActivityCategory, type DaySummary} from '../../timeline/totals';
+import type {Period} from '../../timeline/types';
 import {escapeHtml, type Block} from './html';
 import {CONTENT_WIDTH, ICON_SIZE, TEXT_STYLES} from './styles';
 
@@ -94,34 +95,55 @@ export function renderBar(fraction: number, width: number): string {
   );
 }
 
-/** The 24-hour graph: one lane per activity, over an axis in local time. */
-export function createDayGraph(day: DaySummary, formatter: Formatter): Block {
-  const lanes = GRAPH_LANES.filter(lane => lane !== 'unknown' || day.totals.minutes.unknown > 0);
-  const lanesHeight = lanes.length * LANE_HEIGHT;
-  const height = lanesHeight + AXIS_HEIGHT;
+function getGraphHeight(laneCount: number): number {
+  return laneCount * LANE_HEIGHT + AXIS_HEIGHT;
+}
 
+/** The grid, the lanes' pictograms and the hour labels. */
+function renderGraphFrame(period: Period, lanes: ActivityCategory[], formatter: Formatter): string {
+  const labelY = getGraphHeight(lanes.length) - 2;
   let grid = '';
   let labels = '';
-  for (const {time} of getHourTicks(day.period, formatter.timeZone, TICK_STEP_HOURS)) {
-    const x = roundCoordinate(
-      ((time - day.period.startTime) * GRAPH_WIDTH) / getDuration(day.period),
-    );
-    grid += `M${x} 0v${lanesHeight + 2}`;
-    labels += `<text x="${x}" y="${height - 2}">${escapeHtml(formatter.formatTime(time))}</text>`;
+  for (const {time, hour} of getHourTicks(period, formatter.timeZone, TICK_STEP_HOURS)) {
+    const x = roundCoordinate(((time - period.startTime) * GRAPH_WIDTH) / getDuration(period));
+    const label = hour === 24 && formatter.uses24HourClock ? '24:00' : formatter.formatTime(time);
+    grid += `M${x} 0v${lanes.length * LANE_HEIGHT + 2}`;
+    labels += `<text x="${x}" y="${labelY}">${escapeHtml(label)}</text>`;
   }
-  const laneShapes = lanes.map((lane, index) => {
+  const icons = lanes.map((lane, index) => {
     const y = (index + 0.5) * LANE_HEIGHT;
     grid += `M0 ${y}h${GRAPH_WIDTH}`;
-    const lineOptions = {width: GRAPH_WIDTH, y, thickness: LANE_HEIGHT - 5};
     return (
-      `<use class="icon" href="#${lane}" x="${-GRAPH_LEFT + 3}" y="${y - ICON_SIZE / 2}" ` +
-      `width="${ICON_SIZE}" height="${ICON_SIZE}"/>` +
-      renderActivityLines(day, lane === 'rest' ? 'break' : lane, lineOptions)
+      `<use class="icon" href="#${lane}" x="${3 - GRAPH_LEFT}" y="${y - ICON_SIZE / 2}" ` +
+      `width="${ICON_SIZE}" height="${ICON_SIZE}"/>`
     );
   });
-  const html =
-    `<svg width="${CONTENT_WIDTH}" height="${height}"><g transform="translate(${GRAPH_LEFT})">` +
-    `<path d="${grid}" stroke="${COLORS.border}"/>${laneShapes.join('')}` +
-    `<g class="label" fill="${COLORS.textMuted}" text-anchor="middle">${labels}</g></g></svg>`;
-  return {html, height};
+  return (
+    `<path d="${grid}" stroke="${COLORS.border}"/>${icons.join('')}` +
+    `<g class="label" fill="${COLORS.textMuted}" text-anchor="middle">${labels}</g>`
+  );
+}
+
+/** Returns the function that draws a day's graph: one lane per activity, over local time. */
+export function createDayGraphFactory(formatter: Formatter): (day: DaySummary) => Block {
+  // Days of 24 hours share a frame. The axis of a day with a clock change is its own.
+  const framesByKey = new Map<string, string>();
+  return day => {
+    const lanes = GRAPH_LANES.filter(lane => lane !== 'unknown' || day.totals.minutes.unknown > 0);
+    const key = `${lanes.length} ${getDuration(day.period) === MINUTES_PER_DAY ? '' : day.date}`;
+    const frame = framesByKey.get(key) ?? renderGraphFrame(day.period, lanes, formatter);
+    framesByKey.set(key, frame);
+    const lines = lanes.map((lane, index) =>
+      renderActivityLines(day, lane === 'rest' ? 'break' : lane, {
+        width: GRAPH_WIDTH,
+        y: (index + 0.5) * LANE_HEIGHT,
+        thickness: LANE_HEIGHT - 5,
+      }),
+    );
+    const height = getGraphHeight(lanes.length);
+    const html =
+      `<svg width="${CONTENT_WIDTH}" height="${height}">` +
+      `<g transform="translate(${GRAPH_LEFT})">${frame}${lines.join('')}</g></svg>`;
+    return {html, height};
+  };
 }

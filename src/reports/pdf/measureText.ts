@@ -11,6 +11,7 @@ const WIDE_CHARACTERS = 'mwæœMWÆŒ@%&#+=<>~^';
 const NARROW_PUNCTUATION = '–•';
 /** From here on (Greek, Cyrillic, symbols) every character counts as wide. */
 const FIRST_NON_LATIN_CHARACTER = '\u0370';
+const MAX_CHARACTER_WIDTH_EM = 1.05;
 const BOLD_FACTOR = 1.15;
 
 function getCharacterWidthEm(character: string): number {
@@ -23,7 +24,7 @@ function getCharacterWidthEm(character: string): number {
   const isNonLatin =
     character >= FIRST_NON_LATIN_CHARACTER && !NARROW_PUNCTUATION.includes(character);
   if (isNonLatin || WIDE_CHARACTERS.includes(character)) {
-    return 1.05;
+    return MAX_CHARACTER_WIDTH_EM;
   }
   return character === character.toLowerCase() ? 0.64 : 0.79;
 }
@@ -51,6 +52,9 @@ export function measureLongestWord(text: string, styleName: TextStyleName): numb
 /** The height of `text` wrapped at spaces. A word that is wider than `width` is broken. */
 export function measureHeight(text: string, styleName: TextStyleName, width: number): number {
   const {fontSize, lineHeight} = TEXT_STYLES[styleName];
+  if (text.length * MAX_CHARACTER_WIDTH_EM * BOLD_FACTOR * fontSize <= width) {
+    return lineHeight;
+  }
   const spaceWidth = measureWidth(' ', styleName);
   let lineCount = 0;
   let remainingWidth = 0;

@@ -10,7 +10,7 @@ const MIN_ROW_COUNT = 2;
 export interface Flow {
   start: Block;
   /** Replaces `start` on each further page. */
-  continuedStart: Block;
+  createContinuedStart: () => Block;
   rows: Block[];
   /** Closes `start` on each page. */
   endHtml: string;
@@ -59,7 +59,7 @@ export function paginateFlows(flows: Flow[], pageHeight: number): string[] {
       if (rowIndex > 0) {
         startPage();
       }
-      const start = rowIndex === 0 ? flow.start : flow.continuedStart;
+      const start = rowIndex === 0 ? flow.start : flow.createContinuedStart();
       const rowCount = Math.max(
         1,
         countFittingRows(flow.rows, rowIndex, availableHeight - start.height),

@@ -1,20 +1,21 @@
 import type {Formatter} from '../../i18n/formatter';
+import type {DaySummary} from '../../timeline/totals';
 import type {EpochMinute} from '../../timeline/types';
 import type {Column, Report, Section} from '../types';
 import {
   addSpaceAbove,
   convertTotalsToFigures,
   createFigurePanel,
+  createFooterFactory,
   createHeading,
   createNotes,
-  createPageFooter,
   createPageHeader,
   createSignatureLines,
 } from './blocks';
-import {createDayGraph, ICON_DEFINITIONS} from './charts';
+import {createDayGraphFactory, ICON_DEFINITIONS} from './charts';
 import {EMPTY_BLOCK, escapeHtml, joinBlocks, type Block} from './html';
 import {paginateFlows, type Flow} from './paginate';
-import {NOTE_GAP, PAGE_BOTTOM_MARGIN, PAGE_HEIGHT, PAGE_MARGIN, STYLE_SHEET} from './styles';
+import {INNER_GAP, PAGE_BOTTOM_MARGIN, PAGE_HEIGHT, PAGE_MARGIN, STYLE_SHEET} from './styles';
 import {layOutTable, MIN_ROW_HEIGHT, TABLE_END_HTML} from './table';
 
 /** Android abandons a conversion after 30 s. A daily report of one year is within the limit. */
@@ -24,18 +25,7 @@ export const MAX_PAGE_COUNT = 400;
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 function createBlockFlow(block: Block): Flow {
-  return {start: block, continuedStart: block, rows: [], endHtml: ''};
-}
-
-function createSectionSummary({day, totals}: Section, formatter: Formatter): Block {
-  if (!day || !totals) {
-    return EMPTY_BLOCK;
-  }
-  const figures = convertTotalsToFigures(totals, formatter);
-  return joinBlocks([
-    addSpaceAbove(createDayGraph(day, formatter), 'inner'),
-    addSpaceAbove(createFigurePanel(figures, formatter), 'inner'),
-  ]);
+  return {start: block, createContinuedStart: () => block, rows: [], endHtml: ''};
 }
 
 function createTableFlows(
@@ -44,19 +34,32 @@ function createTableFlows(
   remarksLabel: string | null,
   formatter: Formatter,
 ): Flow[] {
-  const {start, rowsBySection} = layOutTable(columns, sections, remarksLabel, formatter);
-  const tableStart = joinBlocks([addSpaceAbove({html: ' ', height: 0}, 'inner'), start]);
-  return sections.map((section, index) => ({
+  const {start: tableStart, rowsBySection} = layOutTable(
+    columns,
+    sections,
+    remarksLabel,
+    formatter,
+  );
+  const totalLabels = formatter.t('totals', {returnObjects: true});
+  const continuedLabel = formatter.t('reports.pdf.continued');
+  const createDayGraph = createDayGraphFactory(formatter);
+
+  function createDaySummary(day: DaySummary): Block {
+    const figures = convertTotalsToFigures(day.totals, totalLabels);
+    return joinBlocks([
+      addSpaceAbove(createDayGraph(day), 'inner'),
+      addSpaceAbove(createFigurePanel(figures, formatter), 'inner'),
+    ]);
+  }
+
+  return sections.map(({title, subtitle, day, notes = []}, index) => ({
     start: joinBlocks([
-      createHeading(section.title, section.subtitle),
-      createSectionSummary(section, formatter),
-      createNotes(section.notes ?? []),
+      createHeading(title, subtitle),
+      day ? createDaySummary(day) : EMPTY_BLOCK,
+      createNotes(notes),
       tableStart,
     ]),
-    continuedStart: joinBlocks([
-      createHeading(section.title, formatter.t('reports.pdf.continued')),
-      tableStart,
-    ]),
+    createContinuedStart: () => joinBlocks([createHeading(title, continuedLabel), tableStart]),
     rows: rowsBySection[index],
     endHtml: TABLE_END_HTML,
   }));
@@ -66,7 +69,9 @@ function listFlows(report: Report, formatter: Formatter): Flow[] {
   const {overview, sections, totals} = report;
   const hasOneSection = overview.repeatsSectionTotals && overview.rows.length === 1;
   const repeatsDayTotals = hasOneSection && sections.at(0)?.day;
-  const figures = totals ? convertTotalsToFigures(totals, formatter) : report.figures;
+  const figures = totals
+    ? convertTotalsToFigures(totals, formatter.t('totals', {returnObjects: true}))
+    : report.figures;
   const introduction = joinBlocks([
     repeatsDayTotals ? EMPTY_BLOCK : addSpaceAbove(createFigurePanel(figures, formatter), 'block'),
     addSpaceAbove(createNotes(report.notes), 'inner'),
@@ -91,8 +96,8 @@ export function layOutPages(
   maxPageCount = MAX_PAGE_COUNT,
 ): string[] | null {
   const header = createPageHeader(report, formatter);
-  const widestFooter = {number: MAX_PAGE_COUNT, total: MAX_PAGE_COUNT, createdTime: 0};
-  const footerHeight = createPageFooter(widestFooter, formatter).height + 2 * NOTE_GAP;
+  const widestFooter = createFooterFactory(MAX_PAGE_COUNT, 0, formatter)(MAX_PAGE_COUNT);
+  const footerHeight = widestFooter.height + INNER_GAP;
   const height = PAGE_HEIGHT - PAGE_MARGIN - header.height - footerHeight - PAGE_BOTTOM_MARGIN;
 
   const rowCount = report.sections.reduce((sum, section) => sum + section.rows.length, 0);
@@ -110,13 +115,10 @@ export function renderHtml(
   {title, pages, createdTime}: {title: string; pages: string[]; createdTime: EpochMinute},
   formatter: Formatter,
 ): string {
-  const sections = pages.map((page, index) => {
-    const footer = createPageFooter(
-      {number: index + 1, total: pages.length, createdTime},
-      formatter,
-    );
-    return `<section class="page">${page}${footer.html}</section>`;
-  });
+  const createFooter = createFooterFactory(pages.length, createdTime, formatter);
+  const sections = pages.map(
+    (page, index) => `<section class="page">${page}${createFooter(index + 1).html}</section>`,
+  );
   return (
     `<!doctype html><html lang="${formatter.languageTag}"><head><meta charset="utf-8">` +
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">` +

@@ -8,6 +8,7 @@ export const PAGE_MARGIN = 48;
 export const PAGE_BOTTOM_MARGIN = 28;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
 export const BLOCK_GAP = 14;
+export const INNER_GAP = 8;
 export const BORDER_WIDTH = 1;
 export const CELL_PADDING = 3;
 export const ICON_SIZE = 12;
@@ -63,7 +64,7 @@ footer{position:absolute;left:${PAGE_MARGIN}px;right:${PAGE_MARGIN}px;bottom:${P
 display:flex;justify-content:space-between;padding-top:${NOTE_GAP}px;
 border-top:${BORDER_WIDTH}px solid ${COLORS.border}}
 .block{padding-top:${BLOCK_GAP}px}
-.inner{padding-top:${2 * NOTE_GAP}px}
+.inner{padding-top:${INNER_GAP}px}
 .line{display:flex;justify-content:space-between;align-items:flex-start}
 .figures{display:flex;border:${BORDER_WIDTH}px solid ${COLORS.border};border-radius:10px;
 background:${COLORS.background}}
@@ -74,7 +75,7 @@ display:flex;flex-direction:column;justify-content:space-between}
 .icon{width:${ICON_SIZE}px;height:${ICON_SIZE}px;fill:none;stroke-width:2.2;stroke-linecap:round;
 stroke-linejoin:round}
 .note{margin-top:${NOTE_GAP}px;padding-left:${NOTE_INDENT - 2}px;border-left:2px solid}
-table{width:${CONTENT_WIDTH}px;table-layout:fixed;border-spacing:0}
+table{margin-top:${INNER_GAP}px;width:${CONTENT_WIDTH}px;table-layout:fixed;border-spacing:0}
 th,td{padding:${CELL_PADDING}px;text-align:left;vertical-align:top}
 th{vertical-align:bottom;color:${COLORS.textMuted}}
 th.right .icon{margin-left:auto}

@@ -1,33 +1,34 @@
 /** Lays out the rows of one table, which can span many sections and pages. */
 import type {Formatter} from '../../i18n/formatter';
-import {formatCell, isChartColumn} from '../formatCell';
-import type {Cell, Column, Row, Section} from '../types';
+import {formatCell} from '../formatCell';
+import type {Column, Row, Section} from '../types';
 import {renderBar, renderIcon, renderStrip} from './charts';
-import {distributeWidths, type WidthDemand} from './columnWidths';
+import {
+  getCellStyle,
+  isRightAligned,
+  layOutColumns,
+  type ColumnLayout,
+  type TextRow,
+} from './columnWidths';
 import {EMPTY_BLOCK, escapeHtml, joinBlocks, type Block} from './html';
-import {createTextBlock, measureHeight, measureLongestWord, measureWidth} from './measureText';
+import {createTextBlock, measureHeight} from './measureText';
 import {
   BORDER_WIDTH,
   CELL_PADDING,
   CONTENT_WIDTH,
   ICON_ADVANCE,
   ICON_SIZE,
+  INNER_GAP,
   NOTE_GAP,
   REMARKS_HEIGHT,
   TEXT_STYLES,
-  type TextStyleName,
 } from './styles';
 
 /** Above and below, or left and right. */
 const PADDING = 2 * CELL_PADDING;
-const MIN_CHART_WIDTH = 40;
-const FULL_CHART_WIDTH = 120;
-/** A longer word of a text cell is broken before the figures beside it wrap. */
-const MAX_WORD_WIDTH = 140;
-/** Separates a left-aligned column from a right-aligned one before it. */
-const ALIGNMENT_GAP = 10;
+const LINE_HEIGHT = TEXT_STYLES.cell.lineHeight;
 
-export const MIN_ROW_HEIGHT = TEXT_STYLES.cell.lineHeight + PADDING + BORDER_WIDTH;
+export const MIN_ROW_HEIGHT = LINE_HEIGHT + PADDING + BORDER_WIDTH;
 export const TABLE_END_HTML = '</tbody></table>';
 
 export interface TableLayout {
@@ -37,99 +38,98 @@ export interface TableLayout {
   rowsBySection: Block[][];
 }
 
-interface TextRow extends Row {
-  texts: string[];
-  isTotal: boolean;
+/** What the rows of one table share. */
+interface TableContext {
+  layouts: ColumnLayout[];
+  /** Per column, the rest of a cell's start tag after its own classes. */
+  tagEnds: string[];
+  largestBar: number;
+  remarks: Block;
 }
 
-function isRightAligned({type}: Column): boolean {
-  return type === 'duration' || type === 'distance' || type === 'integer';
+function getTagEnd({column, indent}: ColumnLayout): string {
+  const style = indent > 0 ? ` style="padding-left:${CELL_PADDING + indent}px"` : '';
+  return `${isRightAligned(column) ? ' right' : ''}"${style}>`;
 }
 
-function getIndent(columns: Column[], index: number): number {
-  return index > 0 && isRightAligned(columns[index - 1]) && !isRightAligned(columns[index])
-    ? ALIGNMENT_GAP
-    : 0;
-}
-
-function getStyleName(row: TextRow, column: Column): TextStyleName {
-  const isStrong = row.isTotal || column.role === 'figure' || (column.role === 'title' && row.tone);
-  return isStrong ? 'strongCell' : 'cell';
-}
-
-function getIconWidth(row: Row, column: Column): number {
-  return row.category && column.role === 'title' ? ICON_ADVANCE : 0;
-}
-
-/** Equal keys give equal cells. Most cells of a long report repeat, and are laid out once. */
-function getCellKey(row: TextRow, column: Column, index: number): string {
-  const marks = column.role === 'title' ? `${row.category}${row.tone}` : '';
-  return `${row.isTotal}${marks}:${row.texts[index]}`;
-}
-
-function measureColumn(columns: Column[], index: number, rows: TextRow[]): WidthDemand {
-  const column = columns[index];
-  const isChart = isChartColumn(column);
-  let cellWidth = isChart ? MIN_CHART_WIDTH : ICON_SIZE;
-  let fullWidth = isChart ? FULL_CHART_WIDTH : ICON_SIZE;
-  const distinctRows = new Map(rows.map(row => [getCellKey(row, column, index), row]));
-  for (const row of distinctRows.values()) {
-    const text = row.texts[index];
-    const styleName = getStyleName(row, column);
-    const width = measureWidth(text, styleName);
-    const unbrokenWidth =
-      column.type === 'text'
-        ? Math.min(MAX_WORD_WIDTH, measureLongestWord(text, styleName))
-        : width;
-    cellWidth = Math.max(cellWidth, unbrokenWidth + getIconWidth(row, column));
-    fullWidth = Math.max(fullWidth, width + getIconWidth(row, column));
-  }
-  const padding = PADDING + getIndent(columns, index);
+function createTableStart({layouts, tagEnds}: TableContext): Block {
+  const columnsHtml = layouts.map(({width}) => `<col style="width:${width}px">`).join('');
+  const cells = layouts.map(({column: {label, category}, innerWidth}, index) => ({
+    html: `<th class="label${tagEnds[index]}${escapeHtml(label)}${category ? renderIcon(category) : ''}</th>`,
+    height: measureHeight(label, 'label', innerWidth) + (category ? ICON_SIZE : 0),
+  }));
   return {
-    cellWidth: cellWidth + padding,
-    headerWidth: measureLongestWord(column.label, 'label') + padding,
-    fullWidth: fullWidth + padding,
-    isChart,
+    html: `<table>${columnsHtml}<thead><tr>${joinBlocks(cells).html}</tr></thead><tbody>`,
+    height: INNER_GAP + Math.max(...cells.map(cell => cell.height)) + PADDING,
   };
 }
 
-function createRowDetails(row: Row, columnCount: number, remarksLabel: string | null): Block {
-  const details = joinBlocks([
-    row.notes?.length
-      ? createTextBlock(row.notes.join(' '), 'label', CONTENT_WIDTH - PADDING, 'neutral')
-      : EMPTY_BLOCK,
-    remarksLabel
-      ? {
-          html: `<p class="remarks label neutral">${escapeHtml(remarksLabel)}</p>`,
-          height: REMARKS_HEIGHT + 2 * NOTE_GAP,
-        }
-      : EMPTY_BLOCK,
-  ]);
-  return details.html
-    ? {
-        html: `<tr><td class="detail" colspan="${columnCount}">${details.html}</td></tr>`,
-        height: details.height + CELL_PADDING,
-      }
-    : EMPTY_BLOCK;
+function renderCell(textRow: TextRow, index: number, context: TableContext): string {
+  const {column, innerWidth} = context.layouts[index];
+  const {cells, category, tone} = textRow.row;
+  const cell = cells[index];
+  let className: string = getCellStyle(textRow, column);
+  let html = escapeHtml(textRow.texts[index]);
+  if (cell.type === 'strip' && cell.value) {
+    html = renderStrip(cell.value, innerWidth);
+  } else if (cell.type === 'bar') {
+    html = renderBar((cell.value ?? 0) / context.largestBar, innerWidth);
+  } else if (cell.value === 0) {
+    className += ' neutral';
+  } else if (column.role === 'title') {
+    className += tone ? ` ${tone}` : '';
+    html = category ? `<p class="iconText">${renderIcon(category)}${html}</p>` : html;
+  }
+  return `<td class="${className}${context.tagEnds[index]}${html}</td>`;
+}
+
+function measureCell(textRow: TextRow, index: number, {column, innerWidth}: ColumnLayout): number {
+  const iconWidth = textRow.row.category && column.role === 'title' ? ICON_ADVANCE : 0;
+  return measureHeight(textRow.texts[index], getCellStyle(textRow, column), innerWidth - iconWidth);
+}
+
+/** The row's notes and the box for remarks, across all columns. */
+function createRowDetails({notes = []}: Row, {layouts, remarks}: TableContext): Block {
+  if (notes.length === 0 && remarks === EMPTY_BLOCK) {
+    return EMPTY_BLOCK;
+  }
+  const text = createTextBlock(notes.join(' '), 'label', CONTENT_WIDTH - PADDING, 'neutral');
+  return {
+    html: `<tr><td class="detail" colspan="${layouts.length}">${text.html}${remarks.html}</td></tr>`,
+    height: text.height + remarks.height + CELL_PADDING,
+  };
+}
+
+function createRow(textRow: TextRow, context: TableContext): Block {
+  let html = textRow.isTotal ? '<tr class="total">' : '<tr>';
+  let textHeight: number = LINE_HEIGHT;
+  for (let index = 0; index < context.layouts.length; index++) {
+    html += renderCell(textRow, index, context);
+    if (context.layouts[index].canWrap) {
+      textHeight = Math.max(textHeight, measureCell(textRow, index, context.layouts[index]));
+    }
+  }
+  const details = createRowDetails(textRow.row, context);
+  return {
+    html: `${html}</tr>${details.html}`,
+    height: textHeight + PADDING + BORDER_WIDTH + details.height,
+  };
 }
 
 function convertToTextRows({rows, totalRow}: Section, formatter: Formatter): TextRow[] {
-  return [...rows, ...(totalRow ? [totalRow] : [])].map(row => ({
-    cells: row.cells,
-    category: row.category,
-    tone: row.tone,
-    notes: row.notes,
+  return (totalRow ? [...rows, totalRow] : rows).map(row => ({
+    row,
     texts: row.cells.map(cell => formatCell(cell, formatter)),
     isTotal: row === totalRow,
   }));
 }
 
-function findLargestBar(rows: Row[]): number {
-  let largest = 1;
-  for (const {cells} of rows) {
-    largest = Math.max(largest, cells.find(cell => cell.type === 'bar')?.value ?? 0);
-  }
-  return largest;
+function findLargestBar(columns: Column[], rows: TextRow[]): number {
+  const index = columns.findIndex(column => column.type === 'bar');
+  return rows.reduce((largest, {row}) => {
+    const cell = index < 0 ? null : row.cells[index];
+    return cell?.type === 'bar' ? Math.max(largest, cell.value ?? 0) : largest;
+  }, 1);
 }
 
 /** With `remarksLabel`, a box for handwritten remarks follows each row. */
@@ -140,87 +140,21 @@ export function layOutTable(
   formatter: Formatter,
 ): TableLayout {
   const textRowsBySection = sections.map(section => convertToTextRows(section, formatter));
-  const allRows = textRowsBySection.flat();
-  const widths = distributeWidths(
-    columns.map((_, index) => measureColumn(columns, index, allRows)),
-  );
-  const innerWidths = widths.map((width, index) => width - PADDING - getIndent(columns, index));
-  const largestBar = findLargestBar(allRows);
-  const cellCaches = columns.map(() => new Map<string, Block>());
-
-  function wrapCell(tag: 'th' | 'td', index: number, className: string, html: string): string {
-    const alignment = isRightAligned(columns[index]) ? ' right' : '';
-    const indent = getIndent(columns, index);
-    const style = indent > 0 ? ` style="padding-left:${CELL_PADDING + indent}px"` : '';
-    return `<${tag} class="${className}${alignment}"${style}>${html}</${tag}>`;
-  }
-
-  function createHeaderCell({label, category}: Column, index: number): Block {
-    return {
-      html: wrapCell(
-        'th',
-        index,
-        'label',
-        (category ? renderIcon(category) : '') + escapeHtml(label),
-      ),
-      height: measureHeight(label, 'label', innerWidths[index]) + (category ? ICON_SIZE : 0),
-    };
-  }
-
-  function createTextCell(row: TextRow, index: number): Block {
-    const column = columns[index];
-    const styleName = getStyleName(row, column);
-    const isTitle = column.role === 'title';
-    const text = escapeHtml(row.texts[index]);
-    const html =
-      isTitle && row.category ? `<p class="iconText">${renderIcon(row.category)}${text}</p>` : text;
-    const width = innerWidths[index] - getIconWidth(row, column);
-    return {
-      html: wrapCell(
-        'td',
-        index,
-        isTitle && row.tone ? `${styleName} ${row.tone}` : styleName,
-        html,
-      ),
-      height: measureHeight(row.texts[index], styleName, width),
-    };
-  }
-
-  function createCell(row: TextRow, cell: Cell, index: number): Block {
-    if (cell.value !== null && (cell.type === 'strip' || cell.type === 'bar')) {
-      const chart =
-        cell.type === 'strip'
-          ? renderStrip(cell.value, innerWidths[index])
-          : renderBar(cell.value / largestBar, innerWidths[index]);
-      return {html: wrapCell('td', index, '', chart), height: TEXT_STYLES.cell.lineHeight};
-    }
-    const key = getCellKey(row, columns[index], index);
-    const block = cellCaches[index].get(key) ?? createTextCell(row, index);
-    cellCaches[index].set(key, block);
-    return block;
-  }
-
-  function createRow(row: TextRow): Block {
-    const cells = row.cells.map((cell, index) => createCell(row, cell, index));
-    const line = joinCells(cells, row.isTotal ? '<tr class="total">' : '<tr>');
-    const details = createRowDetails(row, columns.length, remarksLabel);
-    return {html: line.html + details.html, height: line.height + details.height};
-  }
-
-  const header = joinCells(columns.map(createHeaderCell), '<tr>');
-  const columnsHtml = widths.map(width => `<col style="width:${width}px">`).join('');
-  return {
-    start: {...header, html: `<table>${columnsHtml}<thead>${header.html}</thead><tbody>`},
-    rowsBySection: textRowsBySection.map(rows => rows.map(createRow)),
+  const textRows = textRowsBySection.flat();
+  const layouts = layOutColumns(columns, textRows);
+  const context: TableContext = {
+    layouts,
+    tagEnds: layouts.map(getTagEnd),
+    largestBar: findLargestBar(columns, textRows),
+    remarks: remarksLabel
+      ? {
+          html: `<p class="remarks label neutral">${escapeHtml(remarksLabel)}</p>`,
+          height: REMARKS_HEIGHT + 2 * NOTE_GAP,
+        }
+      : EMPTY_BLOCK,
   };
-}
-
-function joinCells(cells: Block[], startTag: string): Block {
-  let html = startTag;
-  let height = 0;
-  for (const cell of cells) {
-    html += cell.html;
-    height = Math.max(height, cell.height);
-  }
-  return {html: `${html}</tr>`, height: height + PADDING + BORDER_WIDTH};
+  return {
+    start: createTableStart(context),
+    rowsBySection: textRowsBySection.map(rows => rows.map(row => createRow(row, context))),
+  };
 }

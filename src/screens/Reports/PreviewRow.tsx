@@ -9,6 +9,11 @@ import {formatCell, formatFigure, isChartColumn} from '../../reports/formatCell'
 import type {Cell, Column, Row} from '../../reports/types';
 import {SPACING, TONES} from '../../theme/tokens';
 
+/** A list row leaves out what a table has to fill in: empty text and a duration of zero. */
+function isBlank({type, value}: Cell): boolean {
+  return value === '' || (type === 'duration' && value === 0);
+}
+
 /** A cell without a role: its pictogram or label, then its value. */
 function LabelledValue({column, text}: {column: Column; text: string}): ReactElement {
   return (
@@ -34,7 +39,7 @@ export function PreviewRow({columns, row}: {columns: Column[]; row: Row}): React
   }
 
   function joinTexts(role: Column['role'], format: typeof formatCell): string {
-    const cells: Cell[] = row.cells.filter((_, index) => columns[index].role === role);
+    const cells = row.cells.filter((_, index) => columns[index].role === role);
     return cells
       .map(cell => format(cell, formatter))
       .filter(Boolean)
@@ -43,8 +48,8 @@ export function PreviewRow({columns, row}: {columns: Column[]; row: Row}): React
 
   const subtitle = joinTexts('subtitle', formatCell);
   const values = columns
-    .map((column, index) => ({column, text: formatCell(row.cells[index], formatter)}))
-    .filter(({column, text}) => !column.role && !isChartColumn(column) && text !== '');
+    .map((column, index) => ({column, cell: row.cells[index]}))
+    .filter(({column, cell}) => !column.role && !isChartColumn(column) && !isBlank(cell));
   return (
     <View accessible style={styles.row}>
       {row.category && <ActivityTile category={row.category} />}
@@ -62,8 +67,8 @@ export function PreviewRow({columns, row}: {columns: Column[]; row: Row}): React
         )}
         {values.length > 0 && (
           <View style={styles.values}>
-            {values.map(({column, text}, index) => (
-              <LabelledValue key={index} column={column} text={text} />
+            {values.map(({column, cell}, index) => (
+              <LabelledValue key={index} column={column} text={formatCell(cell, formatter)} />
             ))}
           </View>
         )}

@@ -1,6 +1,7 @@
 /** The headings of the preview: one for the report, and one for each of its sections. */
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ActivityIcon} from '../../components/ActivityIcon';
 import {ActivityStrip} from '../../components/ActivityStrip';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -31,13 +32,20 @@ function FigureGrid({figures}: {figures: Figure[]}): ReactElement {
   const formatter = useFormatter();
   return (
     <View style={styles.figures}>
-      {figures.map(({label, cell}) => {
+      {figures.map(({label, cell, category}) => {
         const text = formatFigure(cell, formatter);
         return (
-          <View key={label} accessible aria-label={`${label}: ${text}`} style={styles.figure}>
-            <AppText variant="smallLabel" color="textMuted">
-              {label}
-            </AppText>
+          <View
+            key={label}
+            accessible
+            aria-label={`${label}: ${text}`}
+            style={[styles.figure, figures.length === 4 && styles.wideFigure]}>
+            <View style={styles.label}>
+              {category && <ActivityIcon category={category} size={14} />}
+              <AppText variant="smallLabel" color="textMuted">
+                {label}
+              </AppText>
+            </View>
             <FigureText>{text}</FigureText>
           </View>
         );
@@ -88,7 +96,7 @@ interface SectionProps {
 export function SectionSummary({section, columns}: SectionProps): ReactElement {
   const {title, subtitle, day, totals, totalRow, notes = []} = section;
   const figures = (totalRow?.cells ?? []).flatMap((cell, index) =>
-    cell.type === 'duration' ? [{label: columns[index].label, cell}] : [],
+    cell.type === 'duration' && cell.value ? [{...columns[index], cell}] : [],
   );
   return (
     <View style={styles.section}>
@@ -115,4 +123,7 @@ const styles = StyleSheet.create({
   section: {paddingTop: SPACING.margin, paddingBottom: SPACING.gap, gap: SPACING.gap},
   figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.gap},
   figure: {minWidth: '33%', paddingRight: SPACING.small, gap: 2},
+  // Four figures form two rows of two, and not three and one.
+  wideFigure: {minWidth: '50%'},
+  label: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
 });

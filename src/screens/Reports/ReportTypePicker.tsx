@@ -8,6 +8,8 @@ import {REPORT_TYPES, type ReportType} from '../../reports/types';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {RADII, SPACING} from '../../theme/tokens';
 
+const TILE_MARGIN = 3;
+
 const ICONS: Record<ReportType, IconName> = {
   daily: 'today-outline',
   weekly: 'stats-chart-outline',
@@ -33,18 +35,19 @@ export function ReportTypePicker({value, onChange}: Props): ReactElement {
         const isChecked = type === value;
         const name = t(`reports.types.${type}.name`);
         return (
-          <Touchable
-            key={type}
-            role="radio"
-            aria-label={name}
-            aria-checked={isChecked}
-            onPress={() => onChange(type)}
-            style={[styles.tile, isChecked && styles.checkedTile]}>
-            <Icon name={ICONS[type]} size={22} color={isChecked ? 'onStrong' : 'accent'} />
-            <AppText variant="label" color={isChecked ? 'onStrong' : 'text'} align="center">
-              {name}
-            </AppText>
-          </Touchable>
+          <View key={type} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-label={name}
+              aria-checked={isChecked}
+              onPress={() => onChange(type)}
+              style={[styles.tile, isChecked && styles.checkedTile]}>
+              <Icon name={ICONS[type]} size={22} color={isChecked ? 'onStrong' : 'accent'} />
+              <AppText variant="label" color={isChecked ? 'onStrong' : 'text'} align="center">
+                {name}
+              </AppText>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -52,11 +55,10 @@ export function ReportTypePicker({value, onChange}: Props): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN},
   // Four tiles fit in a row. A tile with a longer name grows, and moves the others down.
+  cell: {flexGrow: 1, minWidth: '25%', padding: TILE_MARGIN},
   tile: {
-    flexGrow: 1,
-    minWidth: '22%',
     paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: RADII.button,
