@@ -1,4 +1,4 @@
-const {transformIgnorePatterns} = require('./test/support/transformIgnorePatterns');
+const jestTransform = require('./test/support/jestTransform');
 
 module.exports = {
   testTimeout: 60000,
@@ -8,7 +8,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['/test/(corpus|e2e|native)/'],
-      transformIgnorePatterns,
+      ...jestTransform,
     },
     {
       displayName: 'react-native',
@@ -18,7 +18,7 @@ module.exports = {
       testPathIgnorePatterns: ['/test/(corpus|e2e)/'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupReactNative.ts'],
-      transformIgnorePatterns,
+      ...jestTransform,
     },
   ],
 };

@@ -3,7 +3,7 @@ import {loadLatestTimeline} from '../database/views/loadLatestTimeline';
 import {loadWarningContext} from '../database/views/loadWarningContext';
 import {api, createQueryFunction} from './api';
 
-const dashboardApi = api.injectEndpoints({
+export const dashboardApi = api.injectEndpoints({
   endpoints: build => ({
     getDashboard: build.query({
       queryFn: createQueryFunction(loadDashboard),

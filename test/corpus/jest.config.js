@@ -1,8 +1,8 @@
-const {transformIgnorePatterns} = require('../support/transformIgnorePatterns');
+const jestTransform = require('../support/jestTransform');
 
 module.exports = {
   rootDir: '../..',
   testMatch: ['<rootDir>/test/corpus/*.test.ts'],
   testTimeout: 60000,
-  transformIgnorePatterns,
+  ...jestTransform,
 };

@@ -1,9 +1,9 @@
-const {transformIgnorePatterns} = require('../support/transformIgnorePatterns');
+const jestTransform = require('../support/jestTransform');
 
 module.exports = {
   rootDir: '../..',
   testMatch: ['<rootDir>/test/e2e/*.test.ts'],
   testTimeout: 240000,
   maxWorkers: 1,
-  transformIgnorePatterns,
+  ...jestTransform,
 };

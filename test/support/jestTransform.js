@@ -14,4 +14,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-exports.transformIgnorePatterns = [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`];
+module.exports = {
+  transform: {'\\.m?[jt]sx?$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
+};
