@@ -34,10 +34,10 @@ function createSegmentColumns({t}: Formatter): ColumnDefinition<CategorizedSegme
   // A year has about 10,000 rows, so the texts are read once and not through `t` each time.
   const activityNames = t('activities', {returnObjects: true});
   const slotNames = t('reports.slots', {returnObjects: true});
-  const entryNames = t('reports.entries', {returnObjects: true});
+  const entryNames = t('day.entry', {returnObjects: true});
   function getEntryName({source, isCrew}: CategorizedSegment): string {
     if (source === 'manualEntry') {
-      return entryNames.manual;
+      return entryNames.manualEntry;
     }
     return isCrew ? entryNames.crew : '';
   }

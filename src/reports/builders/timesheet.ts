@@ -123,7 +123,7 @@ export function buildTimesheetReport(source: ReportSource, formatter: Formatter)
     ...createWeekColumns(formatter),
     {
       type: 'bar',
-      label: t('reports.columns.workingTime'),
+      label: '',
       getValue: week => getWorkingMinutes(week.totals),
     },
     ...createShiftTotalsColumns(formatter),

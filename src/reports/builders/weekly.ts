@@ -24,24 +24,19 @@ export function describeWeek(
   {t, formatDateRange}: Formatter,
 ): {title: string; subtitle: string} {
   return {
-    title: t('reports.week', {number: getIsoWeekNumber(range.firstDate)}),
+    title: t('calendar.weekNumber', {number: getIsoWeekNumber(range.firstDate)}),
     subtitle: formatDateRange(range),
   };
 }
 
-export function createWeekColumns(formatter: Formatter): ColumnDefinition<{range: DateRange}>[] {
-  const {t, formatDateRange} = formatter;
+export function createWeekColumns({t}: Formatter): ColumnDefinition<{range: DateRange}>[] {
   return [
     {
       type: 'text',
       label: t('reports.columns.week'),
       getValue: ({range}) => String(getIsoWeekNumber(range.firstDate)),
     },
-    {
-      type: 'text',
-      label: t('reports.columns.dates'),
-      getValue: ({range}) => formatDateRange(range),
-    },
+    {type: 'date', label: t('reports.range.firstDate'), getValue: ({range}) => range.firstDate},
   ];
 }
 

@@ -5,7 +5,7 @@ import {PICTOGRAM_PATHS} from '../../theme/pictograms';
 import {CATEGORY_COLORS, LIGHT_COLORS as COLORS} from '../../theme/tokens';
 import {getHourTicks} from '../../timeline/hourTicks';
 import {getDuration, MINUTES_PER_DAY} from '../../timeline/time';
-import {ACTIVITY_CATEGORIES, type ActivityCategory, type DaySummary} from '../../timeline/totals';
+import type {ActivityCategory, DaySummary} from '../../timeline/totals';
 import type {Period} from '../../timeline/types';
 import {escapeHtml, type Block} from './html';
 import {CONTENT_WIDTH, ICON_SIZE, TEXT_STYLES} from './styles';
@@ -31,23 +31,17 @@ function getColor(category: ActivityCategory): string {
   return COLORS[CATEGORY_COLORS[category]];
 }
 
-/** The pictograms that `renderIcon` refers to. The document includes them once. */
-export const ICON_DEFINITIONS =
-  '<svg width="0" height="0">' +
-  ACTIVITY_CATEGORIES.map(
-    category =>
-      `<symbol id="${category}" viewBox="0 0 24 24">` +
-      `<path d="${PICTOGRAM_PATHS[category]}" stroke="${getColor(category)}"/></symbol>`,
-  ).join('') +
-  '</svg>';
-
 export const LOGO =
   `<svg width="${LOGO_SIZE}" height="${LOGO_SIZE}" viewBox="-7 -7 38 38">` +
   `<rect x="-7" y="-7" width="38" height="38" rx="10" fill="${COLORS.overviewCard}"/>` +
   `<path d="${PICTOGRAM_PATHS.driving}" fill="none" stroke="${COLORS.onStrong}" stroke-width="2"/></svg>`;
 
-export function renderIcon(category: ActivityCategory): string {
-  return `<svg class="icon"><use href="#${category}"/></svg>`;
+/** `attributes` position the icon inside another SVG. */
+export function renderIcon(category: ActivityCategory, attributes = ''): string {
+  return (
+    `<svg class="icon" viewBox="0 0 24 24" width="${ICON_SIZE}" height="${ICON_SIZE}"${attributes}>` +
+    `<path d="${PICTOGRAM_PATHS[category]}" stroke="${getColor(category)}"/></svg>`
+  );
 }
 
 function roundCoordinate(value: number): number {
@@ -113,10 +107,7 @@ function renderGraphFrame(period: Period, lanes: ActivityCategory[], formatter: 
   const icons = lanes.map((lane, index) => {
     const y = (index + 0.5) * LANE_HEIGHT;
     grid += `M0 ${y}h${GRAPH_WIDTH}`;
-    return (
-      `<use class="icon" href="#${lane}" x="${3 - GRAPH_LEFT}" y="${y - ICON_SIZE / 2}" ` +
-      `width="${ICON_SIZE}" height="${ICON_SIZE}"/>`
-    );
+    return renderIcon(lane, ` x="${3 - GRAPH_LEFT}" y="${y - ICON_SIZE / 2}"`);
   });
   return (
     `<path d="${grid}" stroke="${COLORS.border}"/>${icons.join('')}` +

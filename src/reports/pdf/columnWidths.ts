@@ -5,7 +5,7 @@ import {measureLongestWord, measureWidth} from './measureText';
 import {CELL_PADDING, CONTENT_WIDTH, ICON_ADVANCE, ICON_SIZE} from './styles';
 
 const MIN_CHART_WIDTH = 40;
-const FULL_CHART_WIDTH = 120;
+const PREFERRED_CHART_WIDTH = 120;
 /** A chart takes this many shares of the spare width; any other column takes one. */
 const CHART_GROWTH_WEIGHT = 4;
 /** A longer word of a text cell is broken before the figures beside it wrap. */
@@ -39,7 +39,7 @@ interface WidthDemand {
   headerWidth: number;
   /** No cell wraps. */
   fullWidth: number;
-  growthWeight: number;
+  isChart: boolean;
 }
 
 export function isRightAligned({type}: Column): boolean {
@@ -58,7 +58,7 @@ function measureColumn(
 ): WidthDemand {
   const isChart = isChartColumn(column);
   let cellWidth = isChart ? MIN_CHART_WIDTH : ICON_SIZE;
-  let fullWidth = isChart ? FULL_CHART_WIDTH : ICON_SIZE;
+  let fullWidth = cellWidth;
   // Digits are equally wide, so one figure of each length is measured.
   const isFigure = isRightAligned(column) || column.type === 'timeRange';
   const measuredKeys = {cell: new Set<string | number>(), strongCell: new Set<string | number>()};
@@ -80,7 +80,7 @@ function measureColumn(
     cellWidth: cellWidth + extraWidth,
     headerWidth: measureLongestWord(column.label, 'label') + padding,
     fullWidth: fullWidth + extraWidth,
-    growthWeight: isChart ? CHART_GROWTH_WEIGHT : 1,
+    isChart,
   };
 }
 
@@ -94,7 +94,10 @@ function distributeWidths(demands: WidthDemand[]): number[] {
     demands.map(demand => demand.cellWidth),
     demands.map(demand => demand.headerWidth),
     demands.map(demand => demand.fullWidth),
-    demands.map(demand => demand.fullWidth + CONTENT_WIDTH * demand.growthWeight),
+    demands.map(demand => (demand.isChart ? PREFERRED_CHART_WIDTH : 0)),
+    demands.map(
+      demand => demand.fullWidth + CONTENT_WIDTH * (demand.isChart ? CHART_GROWTH_WEIGHT : 1),
+    ),
   ];
   let widths = demands.map(() => 0);
   for (const level of levels) {

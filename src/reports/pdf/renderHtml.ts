@@ -12,14 +12,14 @@ import {
   createPageHeader,
   createSignatureLines,
 } from './blocks';
-import {createDayGraphFactory, ICON_DEFINITIONS} from './charts';
+import {createDayGraphFactory} from './charts';
 import {EMPTY_BLOCK, escapeHtml, joinBlocks, type Block} from './html';
 import {paginateFlows, type Flow} from './paginate';
 import {INNER_GAP, PAGE_BOTTOM_MARGIN, PAGE_HEIGHT, PAGE_MARGIN, STYLE_SHEET} from './styles';
 import {layOutTable, MIN_ROW_HEIGHT, TABLE_END_HTML} from './table';
 
-/** Android abandons a conversion after 30 s. A daily report of one year is within the limit. */
-export const MAX_PAGE_COUNT = 400;
+/** Android abandons a conversion after 30 s. This leaves a phone 150 ms for each page. */
+export const MAX_PAGE_COUNT = 200;
 
 /** The web view may load nothing and run no script, whatever the text of a card holds. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";
@@ -123,6 +123,6 @@ export function renderHtml(
     `<!doctype html><html lang="${formatter.languageTag}"><head><meta charset="utf-8">` +
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">` +
     `<title>${escapeHtml(title)}</title><style>${STYLE_SHEET}</style></head>` +
-    `<body>${ICON_DEFINITIONS}${sections.join('')}</body></html>`
+    `<body>${sections.join('')}</body></html>`
   );
 }

@@ -48,6 +48,7 @@ const TONE_RULES = Object.entries(TONES).map(
 );
 
 // iOS prints CSS backgrounds only from version 16.4, so nothing that carries meaning is one.
+// `contain` shortens Chromium's printing of a long report.
 export const STYLE_SHEET = `
 @page{size:A4;margin:0}
 *{box-sizing:border-box;margin:0;padding:0}
@@ -55,7 +56,7 @@ html{-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-
 body{font-family:-apple-system,Roboto,Helvetica,Arial,sans-serif;color:${COLORS.text};
 font-variant-numeric:tabular-nums;overflow-wrap:break-word}
 svg{display:block;flex:none}
-.page{position:relative;width:${PAGE_WIDTH}px;height:${PAGE_HEIGHT}px;padding:${PAGE_MARGIN}px}
+.page{contain:strict;position:relative;width:${PAGE_WIDTH}px;height:${PAGE_HEIGHT}px;padding:${PAGE_MARGIN}px}
 .page+.page{page-break-before:always}
 header{display:flex;justify-content:space-between;padding-bottom:${BLOCK_GAP}px;
 border-bottom:${2 * BORDER_WIDTH}px solid ${COLORS.overviewCard}}
@@ -70,10 +71,9 @@ border-top:${BORDER_WIDTH}px solid ${COLORS.border}}
 background:${COLORS.background}}
 .figures>div{flex:1;min-width:0;padding:${FIGURE_PADDING}px 0 ${FIGURE_PADDING}px ${FIGURE_PADDING}px;
 display:flex;flex-direction:column;justify-content:space-between}
-.iconText{position:relative;padding-left:${ICON_ADVANCE}px}
-.iconText svg{position:absolute;left:0;top:0}
-.icon{width:${ICON_SIZE}px;height:${ICON_SIZE}px;fill:none;stroke-width:2.2;stroke-linecap:round;
-stroke-linejoin:round}
+.iconText{padding-left:${ICON_ADVANCE}px}
+.iconText svg{float:left;margin-left:-${ICON_ADVANCE}px}
+.icon{fill:none;stroke-width:2.2;stroke-linecap:round;stroke-linejoin:round}
 .note{margin-top:${NOTE_GAP}px;padding-left:${NOTE_INDENT - 2}px;border-left:2px solid}
 table{margin-top:${INNER_GAP}px;width:${CONTENT_WIDTH}px;table-layout:fixed;border-spacing:0}
 th,td{padding:${CELL_PADDING}px;text-align:left;vertical-align:top}

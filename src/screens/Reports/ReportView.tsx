@@ -75,7 +75,7 @@ export function ReportView(props: Props): ReactElement {
           <ListGroup>
             <ListRow
               leading={<IconTile icon="map-outline" />}
-              title={t('reports.routeMap')}
+              title={t('day.openMap')}
               onPress={() => navigation.navigate('RouteMap', {range: report.range})}
             />
           </ListGroup>
