@@ -2,6 +2,9 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {chromium, type Browser, type Page} from 'playwright-core';
 
+export const DEFAULT_NOW = '2026-06-25T13:35:00+01:00';
+export const DEFAULT_TIME_ZONE = 'Europe/Lisbon';
+
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Uses `CHROMIUM_PATH`, or the first Chromium on `PATH`. */
@@ -50,10 +53,10 @@ export async function openPreview(
     deviceScaleFactor: 2,
     colorScheme: options.colorScheme,
     locale: options.locale ?? 'en-GB',
-    timezoneId: options.timeZone ?? 'Europe/Lisbon',
+    timezoneId: options.timeZone ?? DEFAULT_TIME_ZONE,
     reducedMotion: 'reduce',
   });
-  await context.clock.setSystemTime(options.now ?? '2026-06-25T13:35:00+01:00');
+  await context.clock.setSystemTime(options.now ?? DEFAULT_NOW);
 
   const page = await context.newPage();
   const preview: PreviewPage = {page, errors: [], externalRequests: []};

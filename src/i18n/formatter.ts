@@ -88,7 +88,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
       return minuteText;
     }
     const hourText = `${hours}\u00a0${formats.hourUnit}`;
-    return minutes === 0 ? hourText : `${hourText} ${minuteText}`;
+    return minutes === 0 ? hourText : `${hourText}\u00a0${minuteText}`;
   }
 
   function formatTime(time: EpochMinute): string {

@@ -5,14 +5,14 @@ import type {Language} from './languages';
 
 /** Each loader gives a language's texts and registers its month and weekday names with moment. */
 const LANGUAGE_LOADERS: Record<Language, () => Promise<[{default: object}, unknown?]>> = {
-  en: () => Promise.all([import('./english')]),
-  de: () => Promise.all([import('./english'), import('moment/locale/de')]),
-  es: () => Promise.all([import('./english'), import('moment/locale/es')]),
-  fr: () => Promise.all([import('./english'), import('moment/locale/fr')]),
-  it: () => Promise.all([import('./english'), import('moment/locale/it')]),
-  pl: () => Promise.all([import('./english'), import('moment/locale/pl')]),
-  pt: () => Promise.all([import('./english'), import('moment/locale/pt')]),
-  ro: () => Promise.all([import('./english'), import('moment/locale/ro')]),
+  en: () => Promise.all([import('./languages/en.json')]),
+  de: () => Promise.all([import('./languages/de.json'), import('moment/locale/de')]),
+  es: () => Promise.all([import('./languages/es.json'), import('moment/locale/es')]),
+  fr: () => Promise.all([import('./languages/fr.json'), import('moment/locale/fr')]),
+  it: () => Promise.all([import('./languages/it.json'), import('moment/locale/it')]),
+  pl: () => Promise.all([import('./languages/pl.json'), import('moment/locale/pl')]),
+  pt: () => Promise.all([import('./languages/pt.json'), import('moment/locale/pt')]),
+  ro: () => Promise.all([import('./languages/ro.json'), import('moment/locale/ro')]),
 };
 
 /** Plain `pt` has Brazil's plural rules, in which 0 is singular. */

@@ -17,13 +17,22 @@ function getUtcDate(time: EpochMinute): LocalDate {
   return new Date(time * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 10);
 }
 
+const zonesByName = new Map<string, moment.MomentZone | null>();
+
+/** moment normalises the name on each look-up, and a report needs thousands of offsets. */
+function findZone(timeZone: string): moment.MomentZone | null {
+  const zone = zonesByName.get(timeZone) ?? moment.tz.zone(timeZone);
+  zonesByName.set(timeZone, zone);
+  return zone;
+}
+
 export function isKnownTimeZone(timeZone: string): boolean {
-  return moment.tz.zone(timeZone) !== null;
+  return findZone(timeZone) !== null;
 }
 
 /** Minutes that `timeZone` is ahead of UTC at `time`. */
 export function getUtcOffsetMinutes(time: EpochMinute, timeZone: string): number {
-  const zone = moment.tz.zone(timeZone);
+  const zone = findZone(timeZone);
   if (!zone) {
     throw new Error(`Unknown timeZone "${timeZone}"`);
   }

@@ -18,7 +18,7 @@ describe('acceptance check 11: offline map', () => {
       /06:00.*Portugal/,
     );
     expect(screen.getByRole('button', {name: /Portugal › Spain/})).toHaveTextContent(
-      /08:30.*Odometer 412,310\skm/,
+      /08:30.*Odometer: 412,310\skm/,
     );
   });
 

@@ -64,10 +64,14 @@ describe('en.json', () => {
       ([, template]) =>
         new RegExp(`^${template.replace(/\./g, '[.]').replace(/\$\{.*?\}/g, '\\w+')}$`),
     );
-    // The formatter reads these groups whole.
+    // A group that is read as an object uses the keys that the source names or indexes.
+    const objectGroups = [...source.matchAll(/t\('([\w.]+)', {returnObjects/g)].map(
+      match => match[1],
+    );
     const isReadAsObject = (key: string) =>
-      /^(countries|formats\.date)\./.test(key) ||
-      (key.startsWith('formats.') && source.includes(key));
+      key.startsWith('countries.') ||
+      (objectGroups.some(group => key.startsWith(`${group}.`)) &&
+        new RegExp(`[.']${key.split('.').at(-1)}\\b`).test(source));
 
     const unusedKeys = baseKeys.filter(
       key =>

@@ -21,7 +21,7 @@ function createEventColumns({t, formatEventCode}: Formatter): ColumnDefinition<C
       type: 'text',
       label: t('reports.columns.kind'),
       role: 'subtitle',
-      getValue: ({kind}) => t(`reports.events.kinds.${kind}`),
+      getValue: ({kind}) => t(`day.eventKinds.${kind}`),
     },
     {
       type: 'text',

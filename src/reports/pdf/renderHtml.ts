@@ -19,7 +19,7 @@ import {INNER_GAP, PAGE_BOTTOM_MARGIN, PAGE_HEIGHT, PAGE_MARGIN, STYLE_SHEET} fr
 import {layOutTable, MIN_ROW_HEIGHT, TABLE_END_HTML} from './table';
 
 /** Android abandons a conversion after 30 s. This leaves a phone 150 ms for each page. */
-export const MAX_PAGE_COUNT = 200;
+export const MAX_PAGE_COUNT = 400;
 
 /** The web view may load nothing and run no script, whatever the text of a card holds. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; style-src 'unsafe-inline'";

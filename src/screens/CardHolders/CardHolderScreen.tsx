@@ -72,7 +72,7 @@ export function CardHolderScreen({navigation, route}: RootScreenProps<'CardHolde
       <ListGroup>
         <ListRow
           leading={<IconTile icon="speedometer-outline" />}
-          title={t('holders.openDashboard')}
+          title={t('common.openDashboard')}
           onPress={openDashboard}
         />
         <ListRow

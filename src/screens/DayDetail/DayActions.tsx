@@ -14,7 +14,7 @@ export function DayActions({date}: {date: LocalDate}): ReactElement {
     <>
       <IconButton
         icon="map-outline"
-        label={t('day.openMap')}
+        label={t('common.routeMap')}
         onPress={() => navigation.navigate('RouteMap', {range})}
       />
       <IconButton

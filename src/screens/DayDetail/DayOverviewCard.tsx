@@ -50,14 +50,14 @@ export function DayOverviewCard({day, selectedEntry, onSelect}: Props): ReactEle
         <IconButton
           icon="remove-circle-outline"
           color="accent"
-          label={t('day.graph.zoomOut')}
+          label={t('common.zoomOut')}
           isDisabled={getDuration(viewport) >= getDuration(period)}
           onPress={() => applyZoom(1 / ZOOM_BUTTON_FACTOR)}
         />
         <IconButton
           icon="add-circle-outline"
           color="accent"
-          label={t('day.graph.zoomIn')}
+          label={t('common.zoomIn')}
           isDisabled={visibleMinutes <= MIN_VIEWPORT_MINUTES}
           onPress={() => applyZoom(ZOOM_BUTTON_FACTOR)}
         />

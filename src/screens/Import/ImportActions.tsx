@@ -30,7 +30,7 @@ export function ImportActions({onOpenDashboard, onChooseFiles}: Props): ReactEle
   return (
     <>
       {pickerStatus === 'failed' && <Banner tone="error" message={t('import.pickerFailed')} />}
-      {onOpenDashboard && <Button label={t('import.openDashboard')} onPress={onOpenDashboard} />}
+      {onOpenDashboard && <Button label={t('common.openDashboard')} onPress={onOpenDashboard} />}
       <Button
         variant={onOpenDashboard ? 'secondary' : 'primary'}
         icon="folder-open-outline"

@@ -74,7 +74,7 @@ export function ResultSheet({
         </AppText>
       )}
       {'summary' in result && <CardSummary summary={result.summary} />}
-      {!isRejected && <Button label={t('import.openDashboard')} onPress={onOpenDashboard} />}
+      {!isRejected && <Button label={t('common.openDashboard')} onPress={onOpenDashboard} />}
       {!('summary' in result) && (
         <Button
           variant={isRejected ? 'primary' : 'secondary'}

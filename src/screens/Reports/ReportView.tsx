@@ -75,7 +75,7 @@ export function ReportView(props: Props): ReactElement {
           <ListGroup>
             <ListRow
               leading={<IconTile icon="map-outline" />}
-              title={t('day.openMap')}
+              title={t('common.routeMap')}
               onPress={() => navigation.navigate('RouteMap', {range: report.range})}
             />
           </ListGroup>

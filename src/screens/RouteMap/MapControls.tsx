@@ -43,10 +43,10 @@ export function MapControls({choice, onZoom, onFit}: Props): ReactElement {
         )}
         <IconButton
           icon="remove"
-          label={t('map.zoomOut')}
+          label={t('common.zoomOut')}
           onPress={() => onZoom(1 / ZOOM_FACTOR)}
         />
-        <IconButton icon="add" label={t('map.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
+        <IconButton icon="add" label={t('common.zoomIn')} onPress={() => onZoom(ZOOM_FACTOR)} />
         <IconButton icon="scan-outline" label={t('map.fitRoute')} onPress={onFit} />
       </View>
       {isChoosing && (

@@ -61,7 +61,7 @@ function PlaceRowContent({places, index, namePlace, isSelected, onSelect}: Props
     isCrossing ? placeName : country && formatCountry(country),
     !hasPosition && getRegionName(place.regionCode),
     !hasPosition && !!onSelect && t('map.noPosition'),
-    odometerKm !== null && t('map.odometer', {distance: formatDistance(odometerKm)}),
+    odometerKm !== null && t('day.places.odometer', {distance: formatDistance(odometerKm)}),
   ]);
   const content = (
     <>
