@@ -44,15 +44,13 @@ export class AppDriver {
 
   /** Answers the open file picker with files from disk. */
   pickFiles(files: Record<string, Uint8Array>): Promise<void> {
-    return this.page
-      .locator('input[type=file]')
-      .setInputFiles(
-        Object.entries(files).map(([name, bytes]) => ({
-          name,
-          mimeType: 'application/octet-stream',
-          buffer: Buffer.from(bytes),
-        })),
-      );
+    return this.page.locator('input[type=file]').setInputFiles(
+      Object.entries(files).map(([name, bytes]) => ({
+        name,
+        mimeType: 'application/octet-stream',
+        buffer: Buffer.from(bytes),
+      })),
+    );
   }
 
   /** Waits until nothing is loading, then reports the state. */

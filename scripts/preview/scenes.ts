@@ -20,6 +20,11 @@ async function openDay(app: AppDriver, date: string): Promise<void> {
   await app.pressControl(app.formatter.formatDate(date, 'full'));
 }
 
+function openDateSheet(app: AppDriver): Promise<void> {
+  const [nameStart] = app.formatter.t('reports.range.choose', {dates: '|'}).split('|');
+  return app.pressControl(nameStart);
+}
+
 async function runFirstLaunch(app: AppDriver): Promise<void> {
   const {t} = app.formatter;
   await app.reportState('welcome');
@@ -98,7 +103,7 @@ async function runReports(app: AppDriver): Promise<void> {
     await app.pressControl(t(`reports.types.${type}.name`), 'radio');
     await app.reportState(`report-${type}`);
   }
-  await app.pressControl(t('reports.range.presets.latestData'));
+  await openDateSheet(app);
   await app.reportState('report-dates');
   await app.closeSheet();
   await app.pressControl(t('reports.actions.pdf'));
@@ -163,7 +168,7 @@ async function runStaleHistory(app: AppDriver): Promise<void> {
   const {t} = app.formatter;
   await app.reportState('dashboard-stale');
   await app.openTab('Reports');
-  await app.pressControl(t('reports.range.presets.latestData'));
+  await openDateSheet(app);
   await app.pressControl(t('reports.range.presets.thisWeek'), 'radio');
   await app.reportState('report-empty');
 }

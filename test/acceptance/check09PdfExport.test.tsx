@@ -36,7 +36,7 @@ describe('acceptance check 9: PDF export', () => {
 
     await pressControl('Share');
 
-    expect(weekTotals).toContain('Driving: 37\u00a0h 15\u00a0min');
+    expect(weekTotals).toContain('Driving: 37\u00a0h\u00a015\u00a0min');
     expect(readSharedTotals(phone)).toEqual(weekTotals);
   });
 

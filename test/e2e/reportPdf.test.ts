@@ -7,7 +7,8 @@ import {createI18n} from '../../src/i18n/i18n';
 import {buildReport} from '../../src/reports/buildReport';
 import {layOutPages, renderHtml} from '../../src/reports/pdf/renderHtml';
 import {REPORT_TYPES, type ReportSource, type ReportType} from '../../src/reports/types';
-import {createTestFormatter, loadTestSource} from '../reports/reportFixtures';
+import {createTestFormatter} from '../support/testFormatter';
+import {loadTestSource} from '../reports/reportFixtures';
 import {createPdfReader} from './pdfReader';
 
 const TIME_ZONE = 'Europe/Warsaw';
@@ -83,7 +84,7 @@ async function createLongTextFormatter(): Promise<Formatter> {
 
 describe.each(REPORT_TYPES)('the %s report', type => {
   it.each(['en', 'de', 'pl'] as const)('prints complete, numbered pages in %s', async language => {
-    const formatter = await createTestFormatter(language, TIME_ZONE);
+    const formatter = await createTestFormatter({language, timeZone: TIME_ZONE});
     const pageCount = await openReport(type, formatter);
 
     const pageTexts = await readPageTexts(await page.pdf({format: 'A4'}));

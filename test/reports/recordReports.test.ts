@@ -1,5 +1,6 @@
 import type {VehicleUse} from '../../src/card/types';
-import {buildTestReport, parseSeconds, repeatLawfulDay} from './reportFixtures';
+import {parseSeconds} from '../support/times';
+import {buildTestReport, repeatLawfulDay} from './reportFixtures';
 
 const activities = repeatLawfulDay(4);
 

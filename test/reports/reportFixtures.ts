@@ -1,7 +1,5 @@
 import {renameCardHolder} from '../../src/database/cardHolders';
 import {loadReport} from '../../src/database/views/loadReport';
-import {createFormatter, type Formatter} from '../../src/i18n/formatter';
-import {createI18n, getLanguageTag} from '../../src/i18n/i18n';
 import type {Language} from '../../src/i18n/languages';
 import {buildReport} from '../../src/reports/buildReport';
 import {formatCell} from '../../src/reports/formatCell';
@@ -10,6 +8,7 @@ import type {DateRange} from '../../src/timeline/types';
 import {buildCardFile} from '../support/cardBuilder/buildCardFile';
 import type {ActivityEntry, CardOptions} from '../support/cardBuilder/types';
 import {createImportContext, importCard} from '../support/testDatabase';
+import {createTestFormatter} from '../support/testFormatter';
 
 export const JUNE: DateRange = {firstDate: '2026-06-01', lastDate: '2026-06-30'};
 
@@ -24,23 +23,6 @@ export const LAWFUL_DAY: ActivityEntry[] = [
 
 export function repeatLawfulDay(dayCount: number): ActivityEntry[] {
   return Array.from({length: dayCount}, () => LAWFUL_DAY).flat();
-}
-
-export function parseSeconds(isoTime: string): number {
-  return Date.parse(isoTime) / 1000;
-}
-
-export async function createTestFormatter(
-  language: Language = 'en',
-  timeZone = 'UTC',
-): Promise<Formatter> {
-  const {t} = await createI18n(language);
-  return createFormatter({
-    t,
-    languageTag: getLanguageTag(language),
-    timeZone,
-    uses24HourClock: true,
-  });
 }
 
 interface SourceOptions {
@@ -75,7 +57,10 @@ export async function buildTestReport(
 ) {
   const bytes = buildCardFile({startTime: '2026-06-15T06:00:00Z', activities: LAWFUL_DAY, ...card});
   const source = await loadTestSource([bytes], options);
-  const formatter = await createTestFormatter(options.language, options.timeZone);
+  const formatter = await createTestFormatter({
+    language: options.language,
+    timeZone: options.timeZone,
+  });
   const report = buildReport(type, source, formatter);
 
   /** Each row's texts by column label, with plain spaces. */

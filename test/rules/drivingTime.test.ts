@@ -1,10 +1,10 @@
 import {getLegalWeeks} from '../../src/rules/getLegalWeeks';
+import {parseTime} from '../support/times';
 import {
   createFullDays,
   createRestedTimeline,
   findAllWarnings,
   getDutyPeriod,
-  parseTime,
   repeatEntries,
 } from './scenario';
 import type {Entry} from './scenario';

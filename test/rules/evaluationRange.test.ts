@@ -1,6 +1,7 @@
 import {evaluatePeriod} from '../../src/rules/evaluatePeriod';
 import {getEvaluationPeriod} from '../../src/rules/evaluationPeriod';
 import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
+import {parseTime} from '../support/times';
 import {
   createRestedTimeline,
   createShortDays,
@@ -9,7 +10,6 @@ import {
   findAllRests,
   findAllWarnings,
   getDutyPeriod,
-  parseTime,
 } from './scenario';
 
 function getDayEvaluationPeriod(date: string) {

@@ -4,12 +4,12 @@ import {planSchedule} from '../../src/rules/planSchedule';
 import {projectWarnings} from '../../src/rules/projectWarnings';
 import {getDuration} from '../../src/timeline/time';
 import type {Timeline} from '../../src/timeline/types';
+import {parseTime} from '../support/times';
 import {
   createReducedDays,
   createRestedTimeline,
   createShortDays,
   DUTY_START_TIME,
-  parseTime,
 } from './scenario';
 
 function planNow(timeline: Timeline, drivingMinutes: number) {

@@ -3,7 +3,8 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
 import type {ComplianceStatus, RuleWarning} from '../../src/rules/types';
-import {createTimeline, findAllWarnings, parseTime} from './scenario';
+import {parseTime} from '../support/times';
+import {createTimeline, findAllWarnings} from './scenario';
 import type {Entry} from './scenario';
 
 type ExpectedWarning = Pick<RuleWarning, 'rule' | 'actualMinutes' | 'limitMinutes' | 'seriousness'>;

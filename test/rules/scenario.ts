@@ -4,8 +4,9 @@ import {evaluatePeriod} from '../../src/rules/evaluatePeriod';
 import {findWarnings} from '../../src/rules/findWarnings';
 import {appendSegment} from '../../src/timeline/segments';
 import type {SegmentState} from '../../src/timeline/segments';
-import {convertMillisecondsToTime, SECONDS_PER_MINUTE} from '../../src/timeline/time';
+import {SECONDS_PER_MINUTE} from '../../src/timeline/time';
 import type {Period, Segment, Timeline} from '../../src/timeline/types';
+import {parseTime} from '../support/times';
 
 export interface Flags {
   crew?: boolean;
@@ -15,10 +16,6 @@ export interface Flags {
 }
 
 export type Entry = [activity: Activity, minutes: number, flags?: Flags];
-
-export function parseTime(isoText: string) {
-  return convertMillisecondsToTime(Date.parse(isoText));
-}
 
 /** Monday, 06:00 UTC. */
 export const DUTY_START_TIME = parseTime('2026-01-12T06:00Z');

@@ -1,4 +1,5 @@
 import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
+import {parseTime} from '../support/times';
 import {
   createFullDays,
   createReducedDays,
@@ -6,7 +7,6 @@ import {
   createShortDays,
   createTimeline,
   DUTY_START_TIME,
-  parseTime,
   repeatEntries,
 } from './scenario';
 import type {Entry} from './scenario';

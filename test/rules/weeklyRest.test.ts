@@ -1,4 +1,5 @@
 import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
+import {parseTime} from '../support/times';
 import {
   createRestedTimeline,
   createShortDays,
@@ -7,7 +8,6 @@ import {
   findAllRests,
   findAllWarnings,
   getDutyPeriod,
-  parseTime,
   repeatEntries,
 } from './scenario';
 import type {Entry} from './scenario';

@@ -144,7 +144,7 @@ describe('report export', () => {
   it('refuses a PDF with too many pages before printing starts', async () => {
     const endMilliseconds = Date.parse('2026-06-25T12:00:00Z');
     const {services} = await openReports({
-      cards: generateDownloads({seed: 1, endMilliseconds, dayCount: 300}),
+      cards: generateDownloads({seed: 1, endMilliseconds, dayCount: 700, intervalDays: 230}),
     });
     await pressControl('Daily', 'radio');
     await pickFirstDate('2024-01-01T12:00:00Z');

@@ -18,7 +18,7 @@ import {paginateFlows, type Flow} from './paginate';
 import {INNER_GAP, PAGE_BOTTOM_MARGIN, PAGE_HEIGHT, PAGE_MARGIN, STYLE_SHEET} from './styles';
 import {layOutTable, MIN_ROW_HEIGHT, TABLE_END_HTML} from './table';
 
-/** Android abandons a conversion after 30 s. This leaves a phone 150 ms for each page. */
+/** Enough for a year of daily reports. Android abandons a conversion after 30 s. */
 export const MAX_PAGE_COUNT = 400;
 
 /** The web view may load nothing and run no script, whatever the text of a card holds. */
