@@ -46,6 +46,8 @@ export interface Download {
   applications: [Application, Application];
   /** `truncatedFile` if the last block is cut; `corruptRecord` if a block length is wrong. */
   damageCause: 'truncatedFile' | 'corruptRecord' | null;
+  /** Whether one application has two identifications, so that the file holds several downloads. */
+  isJoined: boolean;
 }
 
 /** Whether the bytes at `offset`, as far as they exist, begin the identifier of a card's file. */
@@ -116,7 +118,8 @@ function findSignedBlocks(bytes: Uint8Array): number[] {
   return offsets;
 }
 
-function groupByApplication(bytes: Uint8Array, offsets: number[]): Download['applications'] {
+function groupByApplication(bytes: Uint8Array, offsets: number[]): Omit<Download, 'damageCause'> {
+  let isJoined = false;
   const applications: Download['applications'] = [
     {generation: 1, fileById: new Map()},
     {generation: 2, fileById: new Map()},
@@ -129,9 +132,11 @@ function groupByApplication(bytes: Uint8Array, offsets: number[]): Download['app
         bytes: bytes.subarray(offset + HEADER_BYTES, getBlockEnd(bytes, offset)),
         declaredByteCount: readUint16(bytes, offset + 3),
       });
+    } else if (fileId === FILE_ID.identification) {
+      isJoined = true;
     }
   }
-  return applications;
+  return {applications, isJoined};
 }
 
 /** Splits `bytes` into elementary files. Unknown blocks and trailing bytes are skipped. */
@@ -142,11 +147,11 @@ export function readBlocks(bytes: Uint8Array): Download {
     const followedOffsets = new Set(offsets);
     const signedOffsets = findSignedBlocks(bytes);
     if (signedOffsets.some(offset => !followedOffsets.has(offset))) {
-      return {applications: groupByApplication(bytes, signedOffsets), damageCause: 'corruptRecord'};
+      return {...groupByApplication(bytes, signedOffsets), damageCause: 'corruptRecord'};
     }
   }
   return {
-    applications: groupByApplication(bytes, offsets),
+    ...groupByApplication(bytes, offsets),
     damageCause: startsCardBlock(bytes, endOffset) ? 'truncatedFile' : null,
   };
 }

@@ -21,8 +21,8 @@ function indexByDate(records: DayRecord[]): Map<EpochDay, DayRecord> {
 
 /**
  * Keeps, for each date, the copy with the most known minutes; the earlier application in
- * `recordsByApplication` wins a tie. The latest date ends at its last word, unless its
- * application's newest record is lost: the card then went on to a later day.
+ * `recordsByApplication` wins a tie. The latest date ends at its last word, also in a damaged
+ * file, where running it to 24:00 could invent hours of driving.
  */
 export function mergeDays(recordsByApplication: DayRecord[][]): CardDay[] {
   const latestDay = recordsByApplication
@@ -30,9 +30,8 @@ export function mergeDays(recordsByApplication: DayRecord[][]): CardDay[] {
     .reduce((latest, record) => Math.max(latest, record.epochDay), 0);
   const dayByEpochDay = new Map<EpochDay, CardDay>();
   for (const records of recordsByApplication) {
-    const hasNewestRecord = records.at(-1)?.isNewest ?? false;
     indexByDate(records).forEach((record, epochDay) => {
-      const day = createDay(record, hasNewestRecord && epochDay === latestDay);
+      const day = createDay(record, epochDay === latestDay);
       if (day.knownMinutes > (dayByEpochDay.get(epochDay)?.knownMinutes ?? -1)) {
         dayByEpochDay.set(epochDay, day);
       }

@@ -100,6 +100,9 @@ export function parseCardFile(bytes: Uint8Array): ParseResult {
   }
   const hasCardPrefix = isResponse && bytes[1] === CARD_TRANSFER_TYPE;
   const download = readBlocks(hasCardPrefix ? bytes.subarray(2) : bytes);
+  if (download.isJoined) {
+    return rejectForeignFile('joinedDownloads');
+  }
   const cardTypes = decodeCopies(download, FILE_ID.applicationIdentification, readCardType);
   const [cardType] = cardTypes;
   if (cardType === undefined) {

@@ -49,14 +49,15 @@ function getMaxLeadDays(
 }
 
 /**
- * The latest of `sortedDays`, or the date before it if the latest stands alone. A real return to
- * work after a long absence does not, because inserting the card also writes a vehicle use.
+ * The latest of `sortedDays` that does not stand alone. A real return to work after a long absence
+ * does not, because inserting the card also writes a vehicle use.
  */
 function findLastPlausibleDay(
   sortedDays: Int32Array,
   recordsByApplication: DayRecord[][],
-  {vehicleUses, expirySeconds}: DateEvidence,
+  evidence: DateEvidence,
 ): EpochDay {
+  const {vehicleUses, expirySeconds} = evidence;
   const latestDay = sortedDays[sortedDays.length - 1];
   const previousDay = sortedDays[sortedDays.indexOf(latestDay) - 1] ?? latestDay;
   if (latestDay - previousDay <= MAX_LEAD_DAYS.notAtMidnight) {
@@ -68,7 +69,10 @@ function findLastPlausibleDay(
     vehicleUses.some(
       use => Math.abs(Math.floor(use.firstUseSeconds / SECONDS_PER_DAY) - latestDay) <= maxLeadDays,
     );
-  return isSupported ? latestDay : previousDay;
+  const earlierDays = sortedDays.subarray(0, sortedDays.indexOf(latestDay));
+  return isSupported
+    ? latestDay
+    : findLastPlausibleDay(earlierDays, recordsByApplication, evidence);
 }
 
 /** Returns each application's records without those whose date is implausible. */

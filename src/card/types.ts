@@ -117,17 +117,15 @@ export interface DriverCard extends CardRecords {
   identification: CardIdentification;
   /** The time of the download before this one, if the card recorded it. */
   previousDownloadSeconds: EpochSecond | null;
-  /**
-   * Ascending and unique by `epochDay`. The last day ends at its last activity word, unless the
-   * newest record is lost: the last surviving day is then complete.
-   */
+  /** Ascending and unique by `epochDay`. The last day ends at its last activity word. */
   days: CardDay[];
   /** Null if the whole file was read. */
   damage: CardDamage | null;
 }
 
+/** `joinedDownloads` is several card files that were concatenated. */
 export type ForeignFileKind =
-  'vehicleUnit' | 'workshopCard' | 'controlCard' | 'companyCard' | 'other';
+  'vehicleUnit' | 'workshopCard' | 'controlCard' | 'companyCard' | 'joinedDownloads' | 'other';
 
 export type CardError =
   | {code: 'notDriverCard'; fileKind: ForeignFileKind}

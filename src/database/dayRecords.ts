@@ -6,7 +6,10 @@ import type {Period, StoredDay} from '../timeline/types';
 
 export type DayRecord = StoredDay & DayCopy;
 
-type DayRecordRow = Omit<DayRecord, 'activityWords'> & {activityWords: string};
+type DayRecordRow = Omit<DayRecord, 'activityWords' | 'isSourceDamaged'> & {
+  activityWords: string;
+  isSourceDamaged: 0 | 1;
+};
 
 /** The days of all of a holder's cards that `period` touches, its end included, by date. */
 export async function listDayRecords(
@@ -17,13 +20,18 @@ export async function listDayRecords(
   const rows = await database.query<DayRecordRow>(
     `SELECT epoch_day AS epochDay, card_rank AS cardRank, presence_counter AS presenceCounter,
       distance_km AS distanceKm, activity_words AS activityWords, end_minute AS endMinute,
-      known_minutes AS knownMinutes, data_end_time AS sourceEndTime
+      known_minutes AS knownMinutes, data_end_time AS sourceEndTime,
+      damage IS NOT NULL AS isSourceDamaged
     FROM day_records JOIN imported_files ON imported_files.id = source_file_id
     WHERE day_records.card_holder_id = ? AND epoch_day BETWEEN ? AND ?
     ORDER BY epoch_day, card_rank`,
     [holderId, getEpochDay(period.startTime), getEpochDay(period.endTime)],
   );
-  return rows.map(row => ({...row, activityWords: JSON.parse(row.activityWords)}));
+  return rows.map(row => ({
+    ...row,
+    activityWords: JSON.parse(row.activityWords),
+    isSourceDamaged: row.isSourceDamaged === 1,
+  }));
 }
 
 export function createDayCommand(

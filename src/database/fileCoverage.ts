@@ -1,7 +1,7 @@
 /** What a holder's imported files, taken together, do and do not cover. */
-import type {EpochSecond} from '../card/types';
+import type {EpochDay, EpochSecond} from '../card/types';
 import {convertSecondsToTime, getEpochDay, MINUTES_PER_DAY, unitePeriods} from '../timeline/time';
-import type {EpochMinute, History, Period} from '../timeline/types';
+import type {History, Period} from '../timeline/types';
 import type {ImportedFile} from './importedFiles';
 
 function getCoverage(
@@ -25,25 +25,38 @@ export function getRecordCoverage(files: ImportedFile[]): History['recordCoverag
   };
 }
 
+interface DayEvidence {
+  files: ImportedFile[];
+  recordedEpochDays: ReadonlyMap<EpochDay, unknown>;
+  /** The days on which a vehicle record shows a distance. */
+  drivenEpochDays: ReadonlySet<EpochDay>;
+}
+
 /**
- * The end of the latest UTC day in `period` that is lost, or null. A date without a record is
- * normal for a card that was not used, but only an undamaged file that spans the date proves that.
- * Otherwise the day was lost to a partial import, or overwritten between two downloads.
+ * The UTC days in `period` that lack a record although the card may have been used. A date without
+ * a record is normal only if an undamaged file spans it and no vehicle was driven on it. Otherwise
+ * the day was lost to a partial import, or overwritten before it was downloaded.
  */
-export function findLostDayEndTime(
-  files: ImportedFile[],
-  recordedEpochDays: ReadonlyMap<number, unknown>,
+export function listLostPeriods(
+  {files, recordedEpochDays, drivenEpochDays}: DayEvidence,
   period: Period,
-): EpochMinute | null {
+): Period[] {
   const undamagedFiles = files.filter(file => !file.damage?.missingParts.includes('activities'));
-  const firstEpochDay = getEpochDay(period.startTime);
-  for (let epochDay = getEpochDay(period.endTime - 1); epochDay >= firstEpochDay; epochDay--) {
+  const lostDays: Period[] = [];
+  for (
+    let epochDay = getEpochDay(period.startTime);
+    epochDay * MINUTES_PER_DAY < period.endTime;
+    epochDay++
+  ) {
     const time = epochDay * MINUTES_PER_DAY;
     const spansDay = ({dataStartTime, dataEndTime}: ImportedFile): boolean =>
       dataStartTime !== null && dataEndTime !== null && dataStartTime <= time && time < dataEndTime;
-    if (!recordedEpochDays.has(epochDay) && !undamagedFiles.some(spansDay)) {
-      return time + MINUTES_PER_DAY;
+    if (
+      !recordedEpochDays.has(epochDay) &&
+      (drivenEpochDays.has(epochDay) || !undamagedFiles.some(spansDay))
+    ) {
+      lostDays.push({startTime: time, endTime: time + MINUTES_PER_DAY});
     }
   }
-  return null;
+  return unitePeriods(lostDays);
 }

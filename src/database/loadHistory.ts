@@ -4,9 +4,15 @@ import {buildTimeline} from '../timeline/buildTimeline';
 import type {History, Period} from '../timeline/types';
 import {findCardHolder} from './cardHolders';
 import {listDayRecords, type DayRecord} from './dayRecords';
-import {findLostDayEndTime, getRecordCoverage} from './fileCoverage';
+import {getRecordCoverage, listLostPeriods} from './fileCoverage';
 import {listImportedFiles} from './importedFiles';
-import {listConditions, listEvents, listPlaces, listVehicleUses} from './recordQueries';
+import {
+  listConditions,
+  listDrivenEpochDays,
+  listEvents,
+  listPlaces,
+  listVehicleUses,
+} from './recordQueries';
 
 const EMPTY_PERIOD: Period = {startTime: 0, endTime: 0};
 
@@ -30,27 +36,37 @@ export async function loadHistory(
   period: Period,
 ): Promise<History> {
   const evaluationPeriod = getEvaluationPeriod(period);
-  const [holder, files, days, conditions, vehicleUses, places, events] = await Promise.all([
-    findCardHolder(database, holderId),
-    listImportedFiles(database, holderId),
-    listDayRecords(database, holderId, evaluationPeriod),
-    listConditions(database, holderId, evaluationPeriod),
-    listVehicleUses(database, holderId, period),
-    listPlaces(database, holderId, period),
-    listEvents(database, holderId, period),
-  ]);
+  const [holder, files, days, conditions, drivenEpochDays, vehicleUses, places, events] =
+    await Promise.all([
+      findCardHolder(database, holderId),
+      listImportedFiles(database, holderId),
+      listDayRecords(database, holderId, evaluationPeriod),
+      listConditions(database, holderId, evaluationPeriod),
+      listDrivenEpochDays(database, holderId, evaluationPeriod),
+      listVehicleUses(database, holderId, period),
+      listPlaces(database, holderId, period),
+      listEvents(database, holderId, period),
+    ]);
 
   const {startTime: dataStartTime, endTime: dataEndTime} = holder?.dataPeriod ?? EMPTY_PERIOD;
   const distanceKmByEpochDay = sumDistances(days);
-  const lostDayEndTime = findLostDayEndTime(files, distanceKmByEpochDay, {
-    startTime: Math.max(evaluationPeriod.startTime, dataStartTime),
-    endTime: Math.min(evaluationPeriod.endTime, dataEndTime),
-  });
-  const bounds = {dataStartTime, dataEndTime, completeSinceTime: lostDayEndTime ?? dataStartTime};
+  const lostPeriods = listLostPeriods(
+    {files, recordedEpochDays: distanceKmByEpochDay, drivenEpochDays},
+    {
+      startTime: Math.max(evaluationPeriod.startTime, dataStartTime),
+      endTime: Math.min(evaluationPeriod.endTime, dataEndTime),
+    },
+  );
+  const bounds = {
+    dataStartTime,
+    dataEndTime,
+    completeSinceTime: lostPeriods.at(-1)?.endTime ?? dataStartTime,
+  };
 
   return {
     timeline: buildTimeline(days, conditions, bounds, evaluationPeriod),
     distanceKmByEpochDay,
+    lostPeriods,
     recordCoverage: getRecordCoverage(files),
     vehicleUses,
     places,

@@ -1,9 +1,8 @@
-import type {CardEvent, Place, SpecificCondition, VehicleUse} from '../card/types';
+import {SECONDS_PER_DAY} from '../card/primitives';
+import type {CardEvent, EpochDay, Place, SpecificCondition, VehicleUse} from '../card/types';
 import type {SqlDatabase, SqlValue} from '../services/types';
-import {MINUTES_PER_DAY, SECONDS_PER_MINUTE} from '../timeline/time';
+import {SECONDS_PER_MINUTE} from '../timeline/time';
 import type {Period} from '../timeline/types';
-
-const SECONDS_PER_DAY = MINUTES_PER_DAY * SECONDS_PER_MINUTE;
 
 /** Each query takes the holder as ?1 and the half-open period, in seconds, as ?2 and ?3. */
 function getParameters(holderId: string, {startTime, endTime}: Period): SqlValue[] {
@@ -26,6 +25,21 @@ export function listVehicleUses(
     ORDER BY first_use_seconds, card_rank, occurrence_index`,
     getParameters(holderId, period),
   );
+}
+
+/** The UTC days in `period` on which a vehicle use with a distance began. */
+export async function listDrivenEpochDays(
+  database: SqlDatabase,
+  holderId: string,
+  period: Period,
+): Promise<Set<EpochDay>> {
+  const rows = await database.query<{epochDay: EpochDay}>(
+    `SELECT DISTINCT first_use_seconds / ${SECONDS_PER_DAY} AS epochDay FROM vehicle_uses
+    WHERE card_holder_id = ?1 AND first_use_seconds >= ?2 AND first_use_seconds < ?3
+      AND odometer_end_km > odometer_begin_km`,
+    getParameters(holderId, period),
+  );
+  return new Set(rows.map(row => row.epochDay));
 }
 
 export function listPlaces(

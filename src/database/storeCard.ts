@@ -133,7 +133,10 @@ export async function storeCard(
   const sourceEndTime = dataPeriod?.endTime ?? 0;
   const holderDays = dataPeriod ? await listDayRecords(database, holderId, dataPeriod) : [];
   const cardDays = holderDays.filter(day => day.cardRank === cardRank);
-  const {daysToStore, ...dayCounts} = mergeDays(cardDays, card.days, sourceEndTime);
+  const {daysToStore, ...dayCounts} = mergeDays(cardDays, card.days, {
+    sourceEndTime,
+    isSourceDamaged: card.damage !== null,
+  });
 
   await database.executeBatch([
     ...createHolderCommands(card, file, ids),

@@ -49,7 +49,7 @@ export interface DataBounds {
   dataStartTime: EpochMinute;
   /** The time of the last activity word of the newest day. */
   dataEndTime: EpochMinute;
-  /** `dataStartTime`, or the end of the latest day that a partial import lost. */
+  /** `dataStartTime`, or the end of the latest lost day. */
   completeSinceTime: EpochMinute;
 }
 
@@ -71,6 +71,8 @@ export interface History extends Omit<CardRecords, 'conditions'> {
   timeline: Timeline;
   /** The distance recorded for each UTC day of `timeline`, by epoch day. */
   distanceKmByEpochDay: Map<number, number>;
+  /** The days of `timeline` that no imported file holds, although the card may have been used. */
+  lostPeriods: Period[];
   /**
    * The ascending, disjoint periods for which imported files hold each kind of record. A card
    * keeps far fewer days of records than of activities.

@@ -107,3 +107,9 @@ describe('rejected files', () => {
     expect(error).toEqual({code: 'fileTooLarge'});
   });
 });
+
+test('two concatenated downloads are rejected, not mixed', () => {
+  const otherCard = buildCardFile({identification: {cardNumber: 'ES00000000000100'}});
+  const bytes = new Uint8Array([...buildCardFile({format: 'gen1'}), ...otherCard]);
+  expect(parseCardFile(bytes).error).toEqual({code: 'notDriverCard', fileKind: 'joinedDownloads'});
+});

@@ -67,11 +67,11 @@ test('any truncation gives valid days or a typed error', () => {
   fc.assert(property, {seed: SEED, numRuns: 200});
 });
 
-test('a cut in the activity buffer is reported, and changes no surviving day', () => {
+test('a cut in the activity buffer is reported, and changes no day before the last', () => {
   const property = fc.property(cardArbitrary, fc.nat(BUFFER_BYTES), (options, cut) => {
     const bytes = buildCardFile(options);
     const {days, damage} = parseCard(bytes.subarray(0, findBufferStart(options) + cut));
-    expect(parseCard(bytes).days).toEqual(expect.arrayContaining(days));
+    expect(parseCard(bytes).days).toEqual(expect.arrayContaining(days.slice(0, -1)));
     expect(damage?.missingParts).toContain('activities');
   });
   fc.assert(property, {seed: SEED, numRuns: 200});

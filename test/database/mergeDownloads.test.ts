@@ -112,7 +112,50 @@ describe('merging the downloads of one card', () => {
   });
 });
 
+describe('a damaged download', () => {
+  const truncate = (bytes: Uint8Array) => bytes.slice(0, -1000);
+  const buildDownload = (drivingMinutes: number, restMinutes: number) =>
+    buildCardFile({
+      startTime,
+      activities: [
+        ['driving', drivingMinutes],
+        ['break', restMinutes],
+      ],
+    });
+
+  it.each([false, true])(
+    'does not change a complete day of an intact one (imported first: %s)',
+    async isFirst => {
+      const files = [buildDownload(240, 1440), truncate(buildDownload(100, 3000))];
+
+      const {minutes} = await importDownloads(isFirst ? files.reverse() : files);
+
+      expect(minutes.driving).toBe(240);
+    },
+  );
+
+  it.each([false, true])(
+    'completes a day that an intact one cut short (imported first: %s)',
+    async isFirst => {
+      const files = [buildDownload(60, 1), truncate(buildDownload(240, 3000))];
+
+      const {minutes} = await importDownloads(isFirst ? files.reverse() : files);
+
+      expect(minutes.driving).toBe(240);
+    },
+  );
+});
+
 describe('days without a record', () => {
+  it('treats a date on which a vehicle was driven as lost', async () => {
+    const days = [20600, 20610].map(epochDay => ({epochDay, activityWords: [0, 600]}));
+    const vehicleUses = [{firstUseSeconds: 20605 * 86400, odometerBeginKm: 1, odometerEndKm: 500}];
+
+    const {history} = await importDownloads([buildCardFile({days, vehicleUses})]);
+
+    expect(history.lostPeriods).toEqual([{startTime: 20605 * 1440, endTime: 20606 * 1440}]);
+  });
+
   const january = buildCardFile({startTime: '2026-01-05T06:00:00Z', activities: [['work', 60]]});
   const june = buildCardFile({startTime, activities: [['work', 60]]});
 

@@ -32,7 +32,7 @@ interface RecordSpan {
   end: number;
 }
 
-interface LocatedRecords extends Pick<RotatedBuffer, 'bytes' | 'newestOffset'> {
+interface LocatedRecords extends Pick<RotatedBuffer, 'bytes'> {
   /** In write order. */
   spans: RecordSpan[];
   isDamaged: boolean;
@@ -122,7 +122,7 @@ export function locateDayRecords(file: ElementaryFile): LocatedRecords {
   const spans: RecordSpan[] = [];
   if (newestOffset === 0 && isZeroFilled(bytes, 0, DAY_HEADER_BYTES)) {
     // The card has never been used.
-    return {bytes, newestOffset, spans, isDamaged: false};
+    return {bytes, spans, isDamaged: false};
   }
   let isDamaged = buffer.origin !== readUint16(file.bytes, 0);
   let start: number | null = 0;
@@ -149,5 +149,5 @@ export function locateDayRecords(file: ElementaryFile): LocatedRecords {
   } else {
     isDamaged = true;
   }
-  return {bytes, newestOffset, spans, isDamaged};
+  return {bytes, spans, isDamaged};
 }

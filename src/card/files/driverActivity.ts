@@ -21,8 +21,6 @@ export interface DayRecord {
   distanceKm: number;
   /** Strictly ascending minutes below 1440. */
   activityWords: number[];
-  /** Whether this is the record that the card wrote last. */
-  isNewest: boolean;
 }
 
 export interface DriverActivity {
@@ -59,7 +57,7 @@ function appendWords(words: number[], bytes: Uint8Array, start: number, end: num
 }
 
 export function readDriverActivity(file: ElementaryFile): DriverActivity {
-  const {bytes, spans, newestOffset, isDamaged} = locateDayRecords(file);
+  const {bytes, spans, isDamaged} = locateDayRecords(file);
   const activity: DriverActivity = {records: [], isDamaged};
   for (const {start, end} of spans) {
     const dateSeconds = readTime(bytes, start + 4) ?? 0;
@@ -73,7 +71,6 @@ export function readDriverActivity(file: ElementaryFile): DriverActivity {
       presenceCounter: readBcd16(bytes, start + 8),
       distanceKm: readUint16(bytes, start + 10),
       activityWords,
-      isNewest: start === newestOffset,
     });
   }
   return activity;

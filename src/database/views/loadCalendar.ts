@@ -1,10 +1,11 @@
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
 import {findWarnings} from '../../rules/findWarnings';
-import {getLegalWeeks} from '../../rules/getLegalWeeks';
+import {getLegalWeeks, selectLegalWeek} from '../../rules/getLegalWeeks';
 import type {ClassifiedRest, LegalWeek, RuleWarning, WeeklyRestKind} from '../../rules/types';
 import type {SqlDatabase} from '../../services/types';
+import {isFortnightComplete} from '../../timeline/completeness';
 import {getMonthRange, getRangePeriod, getWeekRange} from '../../timeline/localDates';
-import {containsTime, MINUTES_PER_WEEK} from '../../timeline/time';
+import {containsTime} from '../../timeline/time';
 import {summarizeDays, sumTotals, type DaySummary, type Totals} from '../../timeline/totals';
 import type {DateRange, History, LocalDate} from '../../timeline/types';
 import {loadHistory} from '../loadHistory';
@@ -70,15 +71,11 @@ export async function loadWeek(
   const history = await loadHistory(database, holderId, period);
   const {timeline} = history;
   const {warnings, rests} = evaluatePeriod(timeline, period);
-  const middleTime = period.startTime + MINUTES_PER_WEEK / 2;
-  const [legalWeek] = getLegalWeeks(timeline, period).filter(week =>
-    containsTime(week.period, middleTime),
-  );
+  const legalWeek = selectLegalWeek(getLegalWeeks(timeline, period), period);
   return {
     ...summarizeRange(history, range, timeZone, warnings),
     legalWeek,
-    isFortnightComplete:
-      timeline.completeSinceTime <= legalWeek.period.startTime - MINUTES_PER_WEEK,
+    isFortnightComplete: isFortnightComplete(history, legalWeek.period),
     weeklyRests: rests.filter((rest): rest is WeeklyRest => rest.weeklyKind !== null),
     warnings,
   };

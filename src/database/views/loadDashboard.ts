@@ -3,10 +3,11 @@ import {findWarnings} from '../../rules/findWarnings';
 import {getComplianceStatus} from '../../rules/getComplianceStatus';
 import type {ComplianceStatus, RuleWarning} from '../../rules/types';
 import type {SqlDatabase} from '../../services/types';
-import {addDays, getLocalDate, getRangePeriod} from '../../timeline/localDates';
+import {findLostPeriods} from '../../timeline/completeness';
+import {addDays, getPeriodRange, getRangePeriod} from '../../timeline/localDates';
 import {containsTime} from '../../timeline/time';
 import {summarizeDays} from '../../timeline/totals';
-import type {LocalDate} from '../../timeline/types';
+import type {LocalDate, Period} from '../../timeline/types';
 import {findCardHolder} from '../cardHolders';
 import {loadHistory} from '../loadHistory';
 
@@ -32,6 +33,8 @@ export interface Dashboard {
   recentDays: RecentDay[];
   /** The warnings of the 28 local days up to that of the data end, newest first. */
   recentWarnings: RuleWarning[];
+  /** The days among those 28 that the imported files lack. */
+  lostPeriods: Period[];
 }
 
 /** The state at the holder's data end; null for a holder who has no days or has been deleted. */
@@ -43,7 +46,7 @@ export async function loadDashboard(
   if (!holder?.dataPeriod) {
     return null;
   }
-  const lastDate = getLocalDate(holder.dataPeriod.endTime, timeZone);
+  const {lastDate} = getPeriodRange(holder.dataPeriod, timeZone);
   const period = getRangePeriod(
     {firstDate: addDays(lastDate, 1 - WARNING_DAY_COUNT), lastDate},
     timeZone,
@@ -61,5 +64,6 @@ export async function loadDashboard(
       hasWarning: warnings.some(warning => containsTime(day.period, warning.occurrenceTime)),
     })),
     recentWarnings: warnings.reverse(),
+    lostPeriods: findLostPeriods(history, period),
   };
 }
