@@ -3,7 +3,12 @@ import type {TFunction} from 'i18next';
 import moment from 'moment';
 import {getEventCodeKey} from '../card/eventCodes';
 import type {DriverCard, NationCode} from '../card/types';
-import {countDaysBetween, getLocalDate, getLocalMinuteOfDay} from '../timeline/localDates';
+import {
+  countDaysBetween,
+  getLocalDate,
+  getLocalMinuteOfDay,
+  getPeriodRange,
+} from '../timeline/localDates';
 import {MINUTES_PER_HOUR} from '../timeline/time';
 import type {DateRange, EpochMinute, LocalDate, Period} from '../timeline/types';
 import type english from './languages/en.json';
@@ -47,6 +52,8 @@ export interface Formatter extends FormatterOptions {
   formatRelativeDate(time: EpochMinute, currentTime: EpochMinute): string;
   /** `today, 19:00` and so on. Pass it to `capitalizeText` where it stands alone. */
   formatRelativeTime(time: EpochMinute, currentTime: EpochMinute): string;
+  /** A sentence that names the dates from the first to the last of the UTC days `lostPeriods`. */
+  formatLostDays(lostPeriods: Period[]): string;
   formatCountry(code: NationCode | null): string;
   formatEventCode(code: number): string;
   formatGeneration(card: Pick<DriverCard, 'generation' | 'version'>): string;
@@ -137,6 +144,14 @@ export function createFormatter(options: FormatterOptions): Formatter {
     return formatDate(date, hasSameYear(date, today) ? 'weekdayDayMonth' : 'medium');
   }
 
+  function formatLostDays(lostPeriods: Period[]): string {
+    const span = {
+      startTime: lostPeriods[0].startTime,
+      endTime: lostPeriods[lostPeriods.length - 1].endTime,
+    };
+    return t('common.lostDays', {dates: formatDateRange(getPeriodRange(span, 'UTC'))});
+  }
+
   function formatEventCode(code: number): string {
     const key = getEventCodeKey(code);
     return key === 'reserved' || key === 'manufacturer'
@@ -153,6 +168,7 @@ export function createFormatter(options: FormatterOptions): Formatter {
     formatDate,
     formatDateRange,
     formatRelativeDate,
+    formatLostDays,
     formatEventCode,
     formatDistance: distanceKm =>
       distanceKm === null

@@ -1,6 +1,7 @@
 /** Statements that several reports make. */
 import type {Formatter} from '../i18n/formatter';
 import type {RuleWarning} from '../rules/types';
+import {findLostPeriods} from '../timeline/completeness';
 import {getPeriodRange, getRangePeriod} from '../timeline/localDates';
 import {clipPeriods, unitePeriods} from '../timeline/time';
 import type {Note, ReportSource} from './types';
@@ -9,7 +10,7 @@ import type {Note, ReportSource} from './types';
 export function listDataNotes(source: ReportSource, formatter: Formatter): Note[] {
   const {t, formatDate, formatDateTime} = formatter;
   const {requestedRange, range, period} = source;
-  const {dataStartTime, dataEndTime, completeSinceTime} = source.history.timeline;
+  const {dataEndTime} = source.history.timeline;
   const notes: Note[] = [];
   if (requestedRange.firstDate < range.firstDate) {
     const date = formatDate(range.firstDate);
@@ -19,9 +20,9 @@ export function listDataNotes(source: ReportSource, formatter: Formatter): Note[
     const time = formatDateTime(dataEndTime);
     notes.push({tone: 'neutral', text: t('reports.notes.dataEnd', {time})});
   }
-  if (completeSinceTime > Math.max(dataStartTime, period.startTime)) {
-    const time = formatDateTime(completeSinceTime);
-    notes.push({tone: 'caution', text: t('reports.notes.lostDays', {time})});
+  const lostPeriods = findLostPeriods(source.history, period);
+  if (lostPeriods.length > 0) {
+    notes.push({tone: 'caution', text: formatter.formatLostDays(lostPeriods)});
   }
   return notes;
 }

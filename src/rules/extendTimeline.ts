@@ -2,7 +2,8 @@ import type {SpecificCondition} from '../card/types';
 import {appendSegment} from '../timeline/segments';
 import {SECONDS_PER_MINUTE} from '../timeline/time';
 import type {EpochMinute, Timeline} from '../timeline/types';
-import {buildLatestIndex, createAssumedSegment} from './activityIndex';
+import {buildLatestIndex, createAssumedSegment, isRestActivity} from './activityIndex';
+import {isRestingAtDataEnd} from './classifiedRests';
 import {getCounters} from './counters';
 import {buildRecordedHistory} from './restHistory';
 import type {AssumedActivity} from './types';
@@ -41,4 +42,17 @@ export function extendTimeline(
     conditions: closeConditions(timeline),
     runningActivity: activity,
   };
+}
+
+/**
+ * If the activity that began at the data end interrupts a break or rest, adds its first minute, so
+ * that rest which is assumed afterwards starts again from zero.
+ */
+export function endInterruptedRest(timeline: Timeline): Timeline {
+  const lastSegment = timeline.segments.at(-1);
+  const isInterrupted =
+    lastSegment !== undefined &&
+    isRestActivity(lastSegment.activity) &&
+    !isRestingAtDataEnd(timeline);
+  return isInterrupted ? extendTimeline(timeline, 'work', timeline.dataEndTime + 1) : timeline;
 }

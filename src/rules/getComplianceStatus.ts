@@ -5,6 +5,7 @@ import {isRestingAtDataEnd} from './classifiedRests';
 import {getDrivingAllowance} from './drivingAllowance';
 import type {DrivingAllowance} from './drivingAllowance';
 import {findDrivingResumeTime} from './drivingResume';
+import {endInterruptedRest} from './extendTimeline';
 import {
   COMPENSATION_WEEK_COUNT,
   FULL_BREAK_MINUTES,
@@ -35,6 +36,10 @@ function findIncompleteValues(
   return {...values, drivingAllowed: Object.values(values).includes(true)};
 }
 
+function findResumeTime(timeline: Timeline): EpochMinute {
+  return findDrivingResumeTime(getDrivingAllowance(buildLatestIndex(endInterruptedRest(timeline))));
+}
+
 /**
  * The limits at `dataEndTime`. `timeline` must include the evaluation period of a period that
  * holds that time.
@@ -46,7 +51,7 @@ export function getComplianceStatus(timeline: Timeline): ComplianceStatus {
     ...allowance.counters,
     drivingAllowedMinutes: allowance.minutes,
     drivingLimit: allowance.limit,
-    drivingResumeTime: allowance.minutes === 0 ? findDrivingResumeTime(allowance) : null,
+    drivingResumeTime: allowance.minutes === 0 ? findResumeTime(timeline) : null,
     restInProgress: isRestingAtDataEnd(timeline) ? getRestInProgress(index) : null,
     incomplete: findIncompleteValues(allowance, timeline.completeSinceTime),
   };

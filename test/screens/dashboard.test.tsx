@@ -48,7 +48,7 @@ describe('the overview card', () => {
     await renderDashboard(SIX_HOUR_SHIFT, '2026-06-25T12:50Z');
 
     expect(screen.getByText('Today, 19:00')).toBeOnTheScreen();
-    expect(screen.getByText('11 h · or 9 h by 21:00')).toBeOnTheScreen();
+    expect(screen.getByText('11 h · or 9 h, starting by 21:00')).toBeOnTheScreen();
     expect(screen.getByText('Wed, 06:00')).toBeOnTheScreen();
   });
 
@@ -180,5 +180,41 @@ describe('the last 7 days', () => {
     await pressControl('Thursday 25 June: 6 h of driving');
 
     expect(await screen.findByRole('heading', {name: /Thursday 25 June/})).toBeOnTheScreen();
+  });
+});
+
+describe('a rest at the data end', () => {
+  const NIGHT_REST: ActivityEntry[] = [...TEN_HOUR_SHIFT, ['break', 420]];
+
+  it('counts towards the resume time while it is still running', async () => {
+    await renderDashboard(NIGHT_REST, '2026-06-26T00:35Z', {runningActivity: 'break'});
+
+    expect(screen.getAllByText('02:30')[0]).toBeOnTheScreen();
+  });
+
+  it('starts again from zero when work has interrupted it', async () => {
+    await renderDashboard(NIGHT_REST, '2026-06-26T00:35Z', {runningActivity: 'work'});
+
+    expect(screen.getByText('09:31')).toBeOnTheScreen();
+  });
+
+  it('is offered as the first part of a split rest only if it is interrupted', async () => {
+    await renderDashboard([...SIX_HOUR_SHIFT, ['break', 240]], '2026-06-25T16:50Z', {
+      runningActivity: 'break',
+    });
+
+    expect(screen.getByText('9 h more, if you interrupt this rest')).toBeOnTheScreen();
+  });
+});
+
+describe('days that are missing between two downloads', () => {
+  it('are named in place of the all-clear', async () => {
+    const cards = ['2026-06-01', '2026-06-25'].map(date =>
+      buildCardFile({startTime: `${date}T06:00Z`, activities: [['driving', 60]]}),
+    );
+    await renderApp({cards});
+
+    expect(await screen.findByText(/Days are missing.*2 Jun – 24 Jun 2026/)).toBeOnTheScreen();
+    expect(screen.queryByText(/No possible infringement/)).toBeNull();
   });
 });

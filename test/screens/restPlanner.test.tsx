@@ -28,7 +28,7 @@ describe('the requirements', () => {
     await openPlanner('2026-06-25T12:50Z');
 
     expect(screen.getByText('Today, 14:15')).toBeOnTheScreen();
-    expect(screen.getByText('11 h · or 9 h by 21:00')).toBeOnTheScreen();
+    expect(screen.getByText('11 h · or 9 h, starting by 21:00')).toBeOnTheScreen();
     expect(screen.getByText('45 h · or 24 h reduced')).toBeOnTheScreen();
   });
 
@@ -45,7 +45,9 @@ describe('the requirements', () => {
   it('names a limit that comes before the next break', async () => {
     await openPlanner('2026-06-25T13:30Z', [...SIX_HOUR_SHIFT, ['break', 45]]);
 
-    expect(screen.getByText('Stop driving before the next break: today, 17:30')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Another limit comes first. Stop driving by: today, 17:30'),
+    ).toBeOnTheScreen();
   });
 
   it('says that outdated times are no permission to drive', async () => {

@@ -1,6 +1,10 @@
 /** The deadlines of the daily and the weekly rest, as the Dashboard and the planner word them. */
 import {capitalizeText, type Formatter} from '../../i18n/formatter';
-import {REGULAR_DAILY_REST_MINUTES, REGULAR_WEEKLY_REST_MINUTES} from '../../rules/limits';
+import {
+  REGULAR_DAILY_REST_MINUTES,
+  REGULAR_WEEKLY_REST_MINUTES,
+  SPLIT_REST_FIRST_PART_MINUTES,
+} from '../../rules/limits';
 import type {ComplianceStatus} from '../../rules/types';
 import type {Tone} from '../../theme/tokens';
 import type {EpochMinute} from '../../timeline/types';
@@ -21,24 +25,43 @@ export interface RestDeadline {
   badge: {label: string; tone: Tone} | null;
 }
 
-export function getDeadlineState(
+/** Whether the data ends in a rest that is longer than a break, but not yet a complete daily rest. */
+function isDailyRestInProgress({
+  restInProgress,
+  window,
+  evaluationTime,
+}: ComplianceStatus): boolean {
+  return (
+    (restInProgress?.durationMinutes ?? 0) >= SPLIT_REST_FIRST_PART_MINUTES &&
+    window.startTime < evaluationTime
+  );
+}
+
+function getDeadlineState(
   deadlineTime: EpochMinute,
-  {evaluationTime, restInProgress}: ComplianceStatus,
+  status: ComplianceStatus,
   currentTime: EpochMinute,
 ): DeadlineState {
-  if (deadlineTime >= evaluationTime) {
-    return deadlineTime >= currentTime ? 'upcoming' : 'elapsed';
+  const {evaluationTime, restInProgress} = status;
+  const hasStartedInTime = restInProgress !== null && restInProgress.startTime <= deadlineTime;
+  if (deadlineTime < evaluationTime) {
+    return hasStartedInTime ? 'started' : 'overdue';
   }
-  return restInProgress && restInProgress.startTime <= deadlineTime ? 'started' : 'overdue';
+  if (deadlineTime >= currentTime) {
+    return 'upcoming';
+  }
+  // A night’s rest says nothing about a weekly deadline that lies beyond it.
+  const isDailyDeadline = deadlineTime <= status.latestDailyRestStartTime;
+  return isDailyDeadline && isDailyRestInProgress(status) ? 'started' : 'elapsed';
 }
 
 /** The regular rest of 11 h comes first, unless it was missed or only 9 h are still possible. */
 function selectDailyRest(
   status: ComplianceStatus,
   currentTime: EpochMinute,
-): 'regular' | 'reduced' | 'split' | 'noReductionLeft' {
+): 'regular' | 'reduced' | 'split' | 'splitIfInterrupted' | 'noReductionLeft' {
   if (status.hasSplitRestFirstPart) {
-    return 'split';
+    return isDailyRestInProgress(status) ? 'splitIfInterrupted' : 'split';
   }
   if (status.requiredDailyRestMinutes === REGULAR_DAILY_REST_MINUTES) {
     return 'noReductionLeft';

@@ -1,4 +1,4 @@
-import type {Formatter} from '../../i18n/formatter';
+import {capitalizeText, type Formatter} from '../../i18n/formatter';
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
 import {getLocalDate} from '../../timeline/localDates';
 import {listCountries} from '../../timeline/records';
@@ -95,7 +95,7 @@ export function buildDailyReport(source: ReportSource, formatter: Formatter): Re
     },
     columns,
     sections: days.map(day => ({
-      title: formatter.formatDate(day.date, 'full'),
+      title: capitalizeText(formatter.formatDate(day.date, 'full')),
       subtitle: describeVehiclesAndCountries(day),
       day,
       totals: day.totals,

@@ -1,12 +1,17 @@
 import type {Formatter} from '../../i18n/formatter';
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
-import {getLegalWeeks} from '../../rules/getLegalWeeks';
+import {getLegalWeeks, selectLegalWeek} from '../../rules/getLegalWeeks';
 import {MAX_FORTNIGHT_DRIVING_MINUTES, MAX_WEEKLY_DRIVING_MINUTES} from '../../rules/limits';
 import type {LegalWeek} from '../../rules/types';
-import {getIsoWeekNumber, getLocalDate, getLocalTime} from '../../timeline/localDates';
-import {containsTime} from '../../timeline/time';
+import {isFortnightComplete} from '../../timeline/completeness';
+import {
+  getIsoWeekNumber,
+  getLocalDate,
+  getRangePeriod,
+  getWeekRange,
+} from '../../timeline/localDates';
 import {ACTIVITY_CATEGORIES, summarizeDays, sumTotals} from '../../timeline/totals';
-import type {DateRange} from '../../timeline/types';
+import type {DateRange, History} from '../../timeline/types';
 import {createWarningNote} from '../notes';
 import {splitRangeByWeek} from '../ranges';
 import {
@@ -40,7 +45,7 @@ export function createWeekColumns({t}: Formatter): ColumnDefinition<{range: Date
   ];
 }
 
-function createLegalWeekNote(week: LegalWeek, formatter: Formatter): Note {
+function listLegalWeekNotes(history: History, week: LegalWeek, formatter: Formatter): Note[] {
   const {t, formatDateTime, formatDuration} = formatter;
   const text = t('reports.notes.legalWeek', {
     start: formatDateTime(week.period.startTime, 'weekdayDayMonth'),
@@ -49,7 +54,11 @@ function createLegalWeekNote(week: LegalWeek, formatter: Formatter): Note {
     fortnight: formatDuration(week.fortnightDrivingMinutes),
     fortnightLimit: formatDuration(MAX_FORTNIGHT_DRIVING_MINUTES),
   });
-  return {tone: 'neutral', text};
+  const notes: Note[] = [{tone: 'neutral', text}];
+  if (!isFortnightComplete(history, week.period)) {
+    notes.push({tone: 'caution', text: t('calendar.week.incompleteNote')});
+  }
+  return notes;
 }
 
 export function buildWeeklyReport(source: ReportSource, formatter: Formatter): ReportContent {
@@ -81,15 +90,12 @@ export function buildWeeklyReport(source: ReportSource, formatter: Formatter): R
     },
     columns,
     sections: weeks.map(({range, days, totals}) => {
-      // Local noon lies in the UTC week of the same date in every European zone.
-      const noonTime = getLocalTime(range.firstDate, timeZone, 12);
+      const localWeek = getRangePeriod(getWeekRange(range.firstDate), timeZone);
       return {
         ...describeWeek(range, formatter),
         totals,
         notes: [
-          ...legalWeeks
-            .filter(week => containsTime(week.period, noonTime))
-            .map(week => createLegalWeekNote(week, formatter)),
+          ...listLegalWeekNotes(history, selectLegalWeek(legalWeeks, localWeek), formatter),
           ...days
             .flatMap(day => warningsByDate.get(day.date) ?? [])
             .map(warning => createWarningNote(warning, formatter)),

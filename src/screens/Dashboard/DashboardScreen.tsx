@@ -30,7 +30,7 @@ interface ContentProps {
 }
 
 function DashboardContent({holder, dashboard}: ContentProps): ReactElement {
-  const {status, runningActivity, recentDays, recentWarnings} = dashboard;
+  const {status, runningActivity, recentDays, recentWarnings, lostPeriods} = dashboard;
   const variant = getOverviewVariant(status, useCurrentTime());
   const isOutdated = variant.kind === 'outdated';
   const restCard = status.restInProgress && (
@@ -56,7 +56,7 @@ function DashboardContent({holder, dashboard}: ContentProps): ReactElement {
       <StatusDetails status={status} runningActivity={runningActivity} />
       <RecentDaysCard days={recentDays} lastImportTime={holder.lastImportTime} />
       <ReminderList holder={holder} />
-      <RecentWarnings holderId={holder.id} warnings={recentWarnings} />
+      <RecentWarnings holderId={holder.id} warnings={recentWarnings} lostPeriods={lostPeriods} />
     </ScreenScrollView>
   );
 }

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.small,
   },
-  link: {flexShrink: 1, minHeight: MIN_TOUCH_SIZE + SPACING.tiny, justifyContent: 'center'},
+  link: {maxWidth: '60%', minHeight: MIN_TOUCH_SIZE + SPACING.tiny, justifyContent: 'center'},
   counter: {paddingTop: 10, paddingBottom: SPACING.gap, gap: 6},
   label: {
     flex: 1,

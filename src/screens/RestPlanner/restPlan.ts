@@ -1,6 +1,6 @@
 /** Applies the planner's inputs to the card data, with the same engine that finds the warnings. */
 import type {Activity} from '../../card/types';
-import {extendTimeline} from '../../rules/extendTimeline';
+import {endInterruptedRest, extendTimeline} from '../../rules/extendTimeline';
 import {getComplianceStatus} from '../../rules/getComplianceStatus';
 import {planSchedule} from '../../rules/planSchedule';
 import {projectWarnings} from '../../rules/projectWarnings';
@@ -41,7 +41,7 @@ export function getInitialAssumedActivity({runningActivity}: Timeline): AssumedA
 }
 
 export function getRecordedState(timeline: Timeline): PlanningState {
-  return {timeline, status: getComplianceStatus(timeline)};
+  return {timeline: endInterruptedRest(timeline), status: getComplianceStatus(timeline)};
 }
 
 /** The driver spent the time since the data end on `activity` and drives from `currentTime`. */
@@ -50,7 +50,7 @@ export function getAssumedState(
   activity: AssumedActivity,
   currentTime: EpochMinute,
 ): PlanningState {
-  const timeline = extendTimeline(recorded, activity, currentTime);
+  const timeline = extendTimeline(endInterruptedRest(recorded), activity, currentTime);
   return {timeline, status: {...getComplianceStatus(timeline), restInProgress: null}};
 }
 
