@@ -8,7 +8,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import {OverlayProvider} from './src/components/Overlay';
 import {useDeviceClockSync} from './src/hooks/useDeviceClockSync';
 import {FormatterProvider} from './src/hooks/useFormatter';
-import {ServicesContext} from './src/hooks/useServices';
+import {ServicesContext, useServices} from './src/hooks/useServices';
 import {createNavigationTheme} from './src/navigation/navigationTheme';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import {ScreenBoundary} from './src/navigation/ScreenBoundary';
@@ -34,6 +34,8 @@ function ThemedNavigation(): ReactElement {
 
 function AppContent(): ReactElement {
   const appearance = useAppSelector(state => state.settings.appearance);
+  const services = useServices();
+  useEffect(() => services.setNativeAppearance(appearance), [services, appearance]);
   useDeviceClockSync();
   return (
     <ThemeProvider appearance={appearance}>

@@ -10,7 +10,7 @@ import {findLayoutFaults} from './preview/findLayoutFaults';
 import {playScene} from './preview/playScene';
 import {launchChromium} from './preview/previewBrowser';
 import {startPreviewServer} from './preview/previewServer';
-import {SCENE_NAMES, type SceneName} from './preview/scenes';
+import {SCENE_NAMES, SCENES, type SceneName} from './preview/scenes';
 
 const {values: options} = parseArgs({
   options: {
@@ -24,6 +24,9 @@ const {values: options} = parseArgs({
 
 async function captureScreenshots(): Promise<void> {
   const {language, width, height, theme, scene: sceneNames} = options;
+  if (!sceneNames.every(name => name in SCENES)) {
+    throw new Error(`--scene must be one of: ${SCENE_NAMES.join(', ')}`);
+  }
   const outputDirectory = path.join('build/screenshots', `${language}-${width}-${theme}`);
   const [server, browser] = await Promise.all([startPreviewServer(), launchChromium()]);
   try {

@@ -40,6 +40,10 @@ export function createPreviewServices(): AppServices {
     },
     clock: {getEpochMilliseconds: () => Date.now()},
     network: browserNetwork,
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     TileMap: null,
     DateTimePicker: BrowserDateTimePicker,
     SheetTextInput: TextInput,

@@ -1,6 +1,6 @@
 import type {Page} from 'playwright-core';
 
-/** No word of the eight languages is this long, but a file name or a card holder's name can be. */
+/** No word of the eight languages is this long, but a card holder's name can be. */
 const MAX_WORD_LENGTH = 23;
 
 /** Runs in the page, so it can refer to nothing outside itself. */
@@ -24,6 +24,10 @@ function inspectPage(maxWordLength: number): string[] {
       element.scrollWidth > element.clientWidth;
     if (isEllipsized) {
       faults.push(...(/^[A-Z]{4}|^Marta/.test(text) ? [] : [`Shortened: "${text}"`]));
+      return;
+    }
+    // A file name has no spaces, so it may break anywhere.
+    if (/\.ddd/i.test(text)) {
       return;
     }
     const range = document.createRange();

@@ -20,6 +20,17 @@ async function openDay(app: AppDriver, date: string): Promise<void> {
   await app.pressControl(app.formatter.formatDate(date, 'full'));
 }
 
+/** Waits for the list's sheet, which appears after the map. */
+async function openMap(app: AppDriver): Promise<void> {
+  const {t} = app.formatter;
+  await app.pressControl(t('common.routeMap'));
+  const expandButton = await app.findControl(t('map.expandList'), 'button');
+  await app.page.waitForFunction(
+    button => button!.getBoundingClientRect().bottom < window.innerHeight,
+    await expandButton.elementHandle(),
+  );
+}
+
 function openDateSheet(app: AppDriver): Promise<void> {
   const [nameStart] = app.formatter.t('reports.range.choose', {dates: '|'}).split('|');
   return app.pressControl(nameStart);
@@ -34,7 +45,7 @@ async function runFirstLaunch(app: AppDriver): Promise<void> {
   await app.reportState('empty-calendar');
   await app.pressControl(t('common.importFile'));
   await app.pressControl('Marta Costa');
-  await app.page.getByText(t('import.summary.imported')).waitFor();
+  await app.page.getByText(t('import.summary.imported'), {exact: true}).waitFor();
   await app.reportState('import-summary');
   await app.closeSheet();
   await app.reportState('import');
@@ -92,7 +103,7 @@ async function runCalendar(app: AppDriver): Promise<void> {
   await app.reportState('day');
   await app.pressControl(t('day.sections.records'), 'radio');
   await app.reportState('day-records');
-  await app.pressControl(t('common.routeMap'));
+  await openMap(app);
   await app.reportState('map');
 }
 
@@ -109,7 +120,7 @@ async function runReports(app: AppDriver): Promise<void> {
   await app.pressControl(t('reports.actions.pdf'));
   await app.reportState('report-export');
   await app.closeSheet();
-  await app.pressControl(t('common.routeMap'));
+  await openMap(app);
   await app.reportState('map-range');
 }
 

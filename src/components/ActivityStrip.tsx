@@ -1,4 +1,4 @@
-import {useId, type ReactElement} from 'react';
+import {useId, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';
 import {createStylesHook, useTheme} from '../theme/ThemeProvider';
@@ -20,10 +20,15 @@ export function ActivityStrip({summary: {period, segments}, height = 14}: Props)
   const styles = useStyles();
   const {colors} = useTheme();
   const hatchId = useId();
+  // react-native-svg resolves percentages again only when `width` changes, as it must on rotation.
+  const [width, setWidth] = useState<number | string>('100%');
   const convertToPercent = (minutes: number): string => `${(100 * minutes) / getDuration(period)}%`;
   return (
-    <View aria-hidden style={styles.track}>
-      <Svg width="100%" height={height}>
+    <View
+      aria-hidden
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      style={styles.track}>
+      <Svg width={width} height={height}>
         <HatchPattern id={hatchId} />
         {segments.map(segment => (
           <Rect

@@ -1,4 +1,6 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {TYPOGRAPHY} from '../theme/tokens';
 import {AppText, type AppTextProps} from './AppText';
 
 const NUMBER_PATTERN = /(\d+(?:[.,\u00a0]\d+)*)/;
@@ -15,7 +17,7 @@ export function FigureText({
         index % 2 === 1 ? (
           part
         ) : (
-          <AppText key={index} variant="label" color={color}>
+          <AppText key={index} variant="label" color={color} style={styles.unit}>
             {part}
           </AppText>
         ),
@@ -23,3 +25,8 @@ export function FigureText({
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android, a nested text's line height applies to the whole line.
+  unit: {lineHeight: TYPOGRAPHY.cardTitle.lineHeight},
+});

@@ -1,9 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPACING, type ColorName} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+
+/** At a font scale of 1. The value moves below the text when less would remain for the text. */
+const MIN_TEXT_WIDTH = 120;
 
 interface Props {
   title: string;
@@ -46,11 +49,12 @@ export function ListRow(props: Props): ReactElement {
     isChecked,
     onPress,
   } = props;
+  const {fontScale} = useWindowDimensions();
   const content = (
     <>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <View style={styles.titleLine}>
             <AppText variant="rowTitle" color={titleColor}>
               {title}
@@ -93,7 +97,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
   },
-  // The value moves below the text when less than `minWidth` would remain for the text.
   content: {
     flex: 1,
     flexDirection: 'row',
@@ -101,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.small,
   },
-  text: {flexGrow: 1, flexBasis: 120, minWidth: 120, gap: 1},
+  text: {flexGrow: 1, flexShrink: 1, gap: 1},
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

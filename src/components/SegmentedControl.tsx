@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createStylesHook} from '../theme/ThemeProvider';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../theme/tokens';
 import {AppText} from './AppText';
@@ -22,8 +22,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1;
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, hasLargeText && styles.wrappingTrack]}>
       {options.map(option => {
         const isChecked = option.value === value;
         return (
@@ -32,7 +33,11 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChecked && styles.checkedSegment]}>
+            style={[
+              styles.segment,
+              option.label.includes(' ') && styles.wrappingSegment,
+              isChecked && styles.checkedSegment,
+            ]}>
             <AppText
               variant="bodyStrong"
               color={isChecked ? 'text' : 'textMuted'}
@@ -50,10 +55,12 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStylesHook(colors => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: RADII.button,
     backgroundColor: colors.neutralBackground,
   },
+  wrappingTrack: {flexWrap: 'wrap'},
+  // Only a label of several words can give up width without breaking a word.
+  wrappingSegment: {flexShrink: 1},
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -28,6 +28,9 @@ const LicensesScreen = lazy(async () => ({
   default: (await import('../screens/About/LicensesScreen')).LicensesScreen,
 }));
 
+/** From iOS 26, a swipe anywhere goes back, which competes with a screen's own gestures. */
+const EDGE_SWIPE_ONLY = {fullScreenGestureEnabled: false};
+
 const Stack = createNativeStackNavigator<RootParamList>();
 
 export function RootNavigator(): ReactElement {
@@ -51,9 +54,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Import" component={ImportScreen} />
-          <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+          <Stack.Screen name="DayDetail" component={DayDetailScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="RestPlanner" component={RestPlannerScreen} />
-          <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+          <Stack.Screen name="RouteMap" component={RouteMapScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="CardHolders" component={CardHoldersScreen} />
           <Stack.Screen name="CardHolder" component={CardHolderScreen} />

@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {Icon, type IconName} from '../components/Icon';
 import {IMPORT_BUTTON_OVERHANG} from '../components/Screen';
@@ -11,6 +11,9 @@ import {MAX_CONTENT_WIDTH, SPACING} from '../theme/tokens';
 import type {TabParamList} from './types';
 
 const IMPORT_BUTTON_SIZE = 52;
+
+/** iOS has no trait for a tab, so VoiceOver would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TAB_ICONS: Record<keyof TabParamList, {selected: IconName; unselected: IconName}> = {
   Dashboard: {selected: 'speedometer', unselected: 'speedometer-outline'},
@@ -47,7 +50,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
     const label = t(`tabs.${name}`);
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={label}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(name)}

@@ -2,6 +2,7 @@
 import type {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import type {ComponentType} from 'react';
 import type {TextInputProps} from 'react-native';
+import type {Appearance} from '../theme/ThemeProvider';
 import type {TileMapProps} from './tileMap';
 
 export type SqlValue = string | number | null | Uint8Array;
@@ -125,6 +126,8 @@ export interface AppServices {
   deviceLocale: DeviceLocale;
   clock: Clock;
   network: NetworkMonitor;
+  /** Gives the system's own dialogs and bars the appearance that the user chose. */
+  setNativeAppearance(appearance: Appearance): void;
   /** Null where no tile map can run, as on Android without a Google Maps key. */
   TileMap: ComponentType<TileMapProps> | null;
   /** Open while it is mounted. It calls exactly one of `onConfirm` and `onCancel`. */

@@ -42,7 +42,7 @@ describe('acceptance check 9: PDF export', () => {
 
   it('shares the same totals from the week view’s own report', async () => {
     const {phone, weekTotals} = await openWeekView();
-    await pressControl(/report/i);
+    await pressControl('Weekly report');
 
     await pressControl('Share');
 

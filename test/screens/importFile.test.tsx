@@ -99,7 +99,7 @@ describe('importing one file', () => {
 
     expect(screen.getByRole('button', {name: /Card holder: Marta Driver2/})).toBeOnTheScreen();
     expect(
-      screen.getAllByRole('tab', {name: 'Calendar', includeHiddenElements: true}),
+      screen.getAllByRole('button', {name: 'Calendar', includeHiddenElements: true}),
     ).toHaveLength(1);
   });
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {generateDownloads} from '../../dev/samples/generateDownloads';
 import {repeatLawfulDay} from '../reports/reportFixtures';
 import {buildCardFile} from '../support/cardBuilder/buildCardFile';
@@ -139,6 +139,16 @@ describe('report export', () => {
     await pressControl('Export PDF');
 
     expect(screen.getByText('Export failed')).toBeOnTheScreen();
+  });
+
+  it('creates one file for a double tap', async () => {
+    const {services} = await openReports();
+    const button = await screen.findByRole('button', {name: 'Export PDF'});
+
+    act(() => [1, 2].forEach(() => fireEvent.press(button)));
+
+    expect(await screen.findByText('Your file is ready')).toBeOnTheScreen();
+    expect(services.pdfRenderer.renderPdf).toHaveBeenCalledTimes(1);
   });
 
   it('refuses a PDF with too many pages before printing starts', async () => {

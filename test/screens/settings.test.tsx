@@ -63,6 +63,15 @@ describe('display settings', () => {
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
   });
 
+  it('gives the system’s dialogs the chosen appearance', async () => {
+    const {services} = await openSettings();
+
+    await pressControl(/Appearance/);
+    await pressControl('Dark', 'radio');
+
+    expect(services.setNativeAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
   it('keeps a setting after a restart', async () => {
     const phone = await openSettings();
     await pressControl(/Appearance/);

@@ -99,6 +99,7 @@ export async function createFakeServices(options: FakeDeviceOptions = {}) {
         return () => networkListeners.delete(listener);
       },
     },
+    setNativeAppearance: jest.fn(),
     TileMap: FakeTileMap as AppServices['TileMap'],
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: BottomSheetTextInput,

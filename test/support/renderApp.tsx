@@ -55,12 +55,12 @@ export async function renderApp(options?: PhoneOptions): Promise<FakePhone> {
 /** Waits for the control with this accessible name and presses it. */
 export async function pressControl(
   name: string | RegExp,
-  role: 'button' | 'tab' | 'radio' = 'button',
+  role: 'button' | 'radio' = 'button',
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, {name}));
   await flushUpdates();
 }
 
 export function openTab(name: string): Promise<void> {
-  return pressControl(name, 'tab');
+  return pressControl(name);
 }

@@ -35,7 +35,8 @@ export function RenameDialog({holder, onClose}: Props): ReactElement {
         placeholder={getCardName(holder)}
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
-        value={label}
+        // The dialog renders in a portal, one commit late, which would revert a controlled field.
+        defaultValue={holder.label ?? ''}
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}
       />

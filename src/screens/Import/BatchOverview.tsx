@@ -56,7 +56,10 @@ export function BatchOverview(): ReactElement {
   return (
     <Card>
       <View>
-        <AppText role="heading" aria-live={isActive ? 'off' : 'polite'} variant="headline">
+        <AppText
+          role="heading"
+          accessibilityLiveRegion={isActive ? 'none' : 'polite'}
+          variant="headline">
           {title}
         </AppText>
         <AppText color="textMuted" numberOfLines={isActive ? 1 : undefined}>

@@ -56,7 +56,7 @@ export function ResultSheet({
     <Sheet onClose={onClose}>
       <View style={styles.heading}>
         <Icon name={icon} size={64} color={TONES[tone].foreground} />
-        <AppText role="heading" aria-live="polite" variant="headline" align="center">
+        <AppText role="heading" accessibilityLiveRegion="polite" variant="headline" align="center">
           {title}
         </AppText>
         {!!subtitle && (

@@ -6,7 +6,7 @@ import {ActivityStrip} from '../../components/ActivityStrip';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
-import {FigureText} from '../../components/FigureText';
+import {FigureGrid} from '../../components/FigureGrid';
 import {TotalsGrid} from '../../components/TotalsGrid';
 import {useFormatter} from '../../hooks/useFormatter';
 import {formatFigure} from '../../reports/formatCell';
@@ -28,29 +28,16 @@ function Heading({title, subtitle}: {title: string; subtitle?: string}): ReactEl
   );
 }
 
-function FigureGrid({figures}: {figures: Figure[]}): ReactElement {
+function ReportFigures({figures}: {figures: Figure[]}): ReactElement {
   const formatter = useFormatter();
   return (
-    <View style={styles.figures}>
-      {figures.map(({label, cell, category}) => {
-        const text = formatFigure(cell, formatter);
-        return (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label}: ${text}`}
-            style={[styles.figure, figures.length === 4 && styles.wideFigure]}>
-            <View style={styles.label}>
-              {category && <ActivityIcon category={category} size={14} />}
-              <AppText variant="smallLabel" color="textMuted">
-                {label}
-              </AppText>
-            </View>
-            <FigureText>{text}</FigureText>
-          </View>
-        );
-      })}
-    </View>
+    <FigureGrid
+      figures={figures.map(({label, cell, category}) => ({
+        icon: category && <ActivityIcon category={category} size={14} />,
+        label,
+        value: formatFigure(cell, formatter),
+      }))}
+    />
   );
 }
 
@@ -76,7 +63,7 @@ export function ReportSummary({report}: {report: Report}): ReactElement {
         <Card>
           <Heading title={report.title} subtitle={formatDateRange(report.range)} />
           {report.totals && <TotalsGrid totals={report.totals} />}
-          {report.figures.length > 0 && <FigureGrid figures={report.figures} />}
+          {report.figures.length > 0 && <ReportFigures figures={report.figures} />}
         </Card>
       )}
       {report.notes
@@ -105,7 +92,7 @@ export function SectionSummary({section, columns}: SectionProps): ReactElement {
       {totals ? (
         <TotalsGrid totals={totals} />
       ) : (
-        figures.length > 0 && <FigureGrid figures={figures} />
+        figures.length > 0 && <ReportFigures figures={figures} />
       )}
       <NoteList notes={notes} />
     </View>
@@ -121,9 +108,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.small,
   },
   section: {paddingTop: SPACING.margin, paddingBottom: SPACING.gap, gap: SPACING.gap},
-  figures: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.gap},
-  figure: {minWidth: '33%', paddingRight: SPACING.small, gap: 2},
-  // Four figures form two rows of two, and not three and one.
-  wideFigure: {minWidth: '50%'},
-  label: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
 });

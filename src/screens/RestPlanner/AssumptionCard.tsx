@@ -28,7 +28,7 @@ export function AssumptionCard(props: Props): ReactElement {
         title={t('planner.assumeDriving')}
         trailing={
           <Switch
-            aria-label={t('planner.assumeDriving')}
+            accessibilityLabel={t('planner.assumeDriving')}
             value={isEnabled}
             onValueChange={onToggle}
             hitSlop={SPACING.gap}

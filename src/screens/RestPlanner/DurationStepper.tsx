@@ -37,7 +37,7 @@ export function DurationStepper({minutes, onChange}: Props): ReactElement {
           onPress={() => onChange(minutes - decrementMinutes)}
           style={styles.stepButton}
         />
-        <AppText variant="screenTitle" align="center" aria-live="polite">
+        <AppText variant="screenTitle" align="center" accessibilityLiveRegion="polite">
           {formatDuration(minutes)}
         </AppText>
         <IconButton

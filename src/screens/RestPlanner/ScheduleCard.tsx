@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {ActivityTile, IconTile} from '../../components/IconTile';
 import {useFormatter} from '../../hooks/useFormatter';
+import {capitalizeText} from '../../i18n/formatter';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {SPACING} from '../../theme/tokens';
 import {getLocalDate} from '../../timeline/localDates';
@@ -61,7 +62,7 @@ export function ScheduleCard({result}: {result: PlanResult}): ReactElement {
         <Fragment key={row.time}>
           {dates[index] !== dates[index - 1] && (
             <AppText role="heading" variant="captionStrong" color="accent" style={styles.date}>
-              {formatter.formatDate(dates[index], 'full')}
+              {capitalizeText(formatter.formatDate(dates[index], 'full'))}
             </AppText>
           )}
           <StepRow row={row} />

@@ -1,5 +1,5 @@
 import {BottomSheetFlatList, BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 import type {AppServices} from '../types';
 import {AndroidDateTimePicker} from './AndroidDateTimePicker';
 import {createCacheDirectory} from './cacheDirectory';
@@ -32,6 +32,8 @@ export function createNativeServices(): AppServices {
     deviceLocale,
     clock: {getEpochMilliseconds: () => Date.now()},
     network: createNetworkMonitor(),
+    setNativeAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     TileMap: selectTileMap(),
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     SheetTextInput: BottomSheetTextInput,
