@@ -67,3 +67,9 @@ dialog :is(button, input) {
 dialog a {
   overflow-wrap: anywhere;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+#root div:has(> [role='switch']) > :nth-child(2) {
+  background: #fff !important;
+  box-shadow: 0 1px 3px #0008 !important;
+}

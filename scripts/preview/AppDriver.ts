@@ -57,6 +57,10 @@ export class AppDriver {
   async reportState(name: string): Promise<void> {
     await this.page.waitForTimeout(SETTLE_MILLISECONDS);
     await this.page.getByRole('progressbar').first().waitFor({state: 'hidden'});
+    await this.reportCurrentState(name);
+  }
+
+  async reportCurrentState(name: string): Promise<void> {
     await this.page.waitForTimeout(SETTLE_MILLISECONDS);
     await this.page.evaluate(() => document.fonts.ready);
     await this.onState(name);

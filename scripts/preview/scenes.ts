@@ -1,4 +1,5 @@
 /** A tour of every screen and state. The screenshots and the end-to-end tests both follow it. */
+import type {Route} from 'playwright-core';
 import {generateDownloads} from '../../dev/samples/generateDownloads';
 import {REPORT_TYPES} from '../../src/reports/types';
 import {buildCardFile} from '../../test/support/cardBuilder/buildCardFile';
@@ -184,8 +185,33 @@ async function runStaleHistory(app: AppDriver): Promise<void> {
   await app.reportState('report-empty');
 }
 
+async function runStartupFailure(app: AppDriver): Promise<void> {
+  const {page} = app;
+  // The preview keeps its database file in IndexedDB, under this key of idb-keyval's store.
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('keyval-store');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('keyval', 'readwrite');
+          transaction.objectStore('keyval').put(new Uint8Array(4096).fill(7), 'database');
+          transaction.oncomplete = resolve;
+        };
+      }),
+  );
+  // The app shows its skeleton for as long as SQLite's code is held back.
+  const heldRequest = new Promise<Route>(resolve => page.route(/\.wasm$/, resolve));
+  await page.reload();
+  const route = await heldRequest;
+  await app.reportCurrentState('loading');
+  await route.continue();
+  await app.findControl(app.formatter.t('common.retry'), 'button');
+  await app.reportState('database-error');
+}
+
 export const SCENES = {
   firstLaunch: {createOptions: () => ({}), run: runFirstLaunch},
+  startupFailure: {createOptions: () => ({}), run: runStartupFailure},
   importProblems: {createOptions: () => ({samples: ['regional']}), run: runImportProblems},
   dashboard: {createOptions: () => ALL_SAMPLES, run: runDashboard},
   calendar: {createOptions: () => ({samples: ['international']}), run: runCalendar},

@@ -35,7 +35,7 @@ export function FigureGrid({figures}: {figures: LabelledFigure[]}): ReactElement
           style={[styles.cell, {width: `${widthPercent}%`}]}>
           <View style={styles.label}>
             {icon}
-            <AppText variant="smallLabel" color="textMuted">
+            <AppText variant="smallLabel" color="textMuted" style={!icon && styles.plainLabel}>
               {label}
             </AppText>
           </View>
@@ -49,5 +49,6 @@ export function FigureGrid({figures}: {figures: LabelledFigure[]}): ReactElement
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.gap},
   cell: {paddingRight: SPACING.tiny, justifyContent: 'space-between', gap: 2},
+  plainLabel: {paddingRight: SPACING.small},
   label: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
 });

@@ -70,5 +70,5 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.neutralBackground,
     justifyContent: 'center',
   },
-  checkedSegment: {backgroundColor: colors.card},
+  checkedSegment: {backgroundColor: colors.checkedSegment},
 }));

@@ -37,6 +37,22 @@ describe('from first launch to Day detail', () => {
   });
 });
 
+describe('start-up', () => {
+  it('loads no map data, no report code and no other language', async () => {
+    const {page} = await openPreview(browser, server.url, {samples: ['regional'], locale: 'pl'});
+    const urls: string[] = [];
+    page.on('request', request => urls.push(request.url()));
+
+    await page.reload();
+    await page.getByRole('tab', {name: 'Kalendarz'}).waitFor();
+
+    expect(
+      urls.filter(url => /assets\/map|d3-geo|reports\/(build|pdf)|papaparse/.test(url)),
+    ).toEqual([]);
+    expect(urls.flatMap(url => /languages\/(\w+)\.json/.exec(url)?.[1] ?? [])).toEqual(['pl']);
+  });
+});
+
 describe.each(SCENE_NAMES)('scene %s', sceneName => {
   it('logs no error and makes no network request beyond the preview’s own files', async () => {
     expect(await playScene(browser, server.url, sceneName)).toEqual({

@@ -48,7 +48,7 @@ describe('the overview card', () => {
     await renderDashboard(SIX_HOUR_SHIFT, '2026-06-25T12:50Z');
 
     expect(screen.getByText('Today, 19:00')).toBeOnTheScreen();
-    expect(screen.getByText('11 h · or 9 h, starting by 21:00')).toBeOnTheScreen();
+    expect(screen.getByText('11 h · or 9 h by 21:00')).toBeOnTheScreen();
     expect(screen.getByText('Wed, 06:00')).toBeOnTheScreen();
   });
 

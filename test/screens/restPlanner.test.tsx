@@ -28,7 +28,7 @@ describe('the requirements', () => {
     await openPlanner('2026-06-25T12:50Z');
 
     expect(screen.getByText('Today, 14:15')).toBeOnTheScreen();
-    expect(screen.getByText('11 h · or 9 h, starting by 21:00')).toBeOnTheScreen();
+    expect(screen.getByText('11 h · or 9 h by 21:00')).toBeOnTheScreen();
     expect(screen.getByText('45 h · or 24 h reduced')).toBeOnTheScreen();
   });
 

@@ -12,6 +12,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
     [foreground, background],
     ['textMuted', background],
   ]),
+  ['text', 'checkedSegment'],
   ['onStrong', 'button'],
   ['onStrong', 'dangerButton'],
   ['onStrongMuted', 'overviewCard'],

@@ -30,7 +30,7 @@ export function DashboardHeader({holder}: {holder: CardHolder}): ReactElement {
         <Avatar name={name} />
         <View style={styles.text}>
           <View style={styles.name}>
-            <AppText variant="cardTitle" maxFontSizeMultiplier={1.4}>
+            <AppText variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
               {name}
             </AppText>
             <Icon name="chevron-down" size={18} />
