@@ -7,7 +7,7 @@ import {Screen} from './Screen';
 
 export type HolderWithData = CardHolder & {dataPeriod: Period};
 
-export function hasData(holder: CardHolder): holder is HolderWithData {
+function hasData(holder: CardHolder): holder is HolderWithData {
   return holder.dataPeriod !== null;
 }
 

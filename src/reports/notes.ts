@@ -1,6 +1,6 @@
 /** Statements that several reports make. */
 import type {Formatter} from '../i18n/formatter';
-import type {RuleWarning} from '../rules/types';
+import type {RuleWarning} from '../rules/warningTypes';
 import {findLostPeriods} from '../timeline/completeness';
 import {getPeriodRange, getRangePeriod} from '../timeline/localDates';
 import {clipPeriods, unitePeriods} from '../timeline/time';

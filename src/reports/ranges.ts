@@ -50,7 +50,7 @@ export function getPresetRange(
 }
 
 /** Null if the ranges have no date in common. */
-export function intersectRanges(first: DateRange, second: DateRange): DateRange | null {
+function intersectRanges(first: DateRange, second: DateRange): DateRange | null {
   const firstDate = first.firstDate > second.firstDate ? first.firstDate : second.firstDate;
   const lastDate = first.lastDate < second.lastDate ? first.lastDate : second.lastDate;
   return firstDate <= lastDate ? {firstDate, lastDate} : null;

@@ -25,7 +25,7 @@ export function sumKnownValues(values: readonly (number | null)[]): number | nul
 }
 
 /** Sums the numeric columns that have `isSummed`. The first column holds the row's label. */
-export function createTotalRow<Item>(
+function createTotalRow<Item>(
   columns: ColumnDefinition<Item>[],
   items: readonly Item[],
   {t}: Formatter,

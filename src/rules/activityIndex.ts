@@ -41,8 +41,8 @@ function addSegments(index: ActivityIndex, segments: Segment[]): void {
   let drivingMinutes = driving.totals[driving.segments.length];
   let unknownMinutes = unknown.totals[unknown.segments.length];
   let run: RestRun | undefined = restRuns[restRuns.length - 1];
-  for (let position = 0; position < segments.length; position++) {
-    const segment = segments[position];
+  for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
+    const segment = segments[segmentIndex];
     const {activity, startTime, endTime} = segment;
     if (activity === 'driving') {
       drivingMinutes += endTime - startTime;

@@ -16,7 +16,7 @@ import type {RestHistory} from './restHistory';
 import {createRest, getDailyRestKind} from './restWindow';
 import type {Rest} from './restWindow';
 import {sumMinutes} from './segmentSums';
-import type {ClassifiedRest, WeeklyRestKind} from './types';
+import type {ClassifiedRest, WeeklyRestKind} from './restTypes';
 import {findRequiredRests, settleCompensations} from './weeklyRestCompensation';
 
 /** Whether a rest that reaches `dataEndTime` goes on after it. */

@@ -54,8 +54,8 @@ export function findDrivingPeriods(index: ActivityIndex, period: Period): Drivin
   const drivingPeriods: DrivingPeriod[] = [];
   let current: DrivingPeriod | null = null;
   let longestBreakMinutes = 0;
-  for (let position = 0; position < segments.length; position++) {
-    const segment = segments[position];
+  for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
+    const segment = segments[segmentIndex];
     const {startTime, endTime} = segment;
     if (segment.activity === 'driving') {
       if (current === null) {
@@ -74,10 +74,10 @@ export function findDrivingPeriods(index: ActivityIndex, period: Period): Drivin
       current.endTime = endTime;
       current.drivingMinutes += endTime - startTime;
     } else if (current !== null && isBreakSegment(segment)) {
-      while (position + 1 < segments.length && isBreakSegment(segments[position + 1])) {
-        position += 1;
+      while (segmentIndex + 1 < segments.length && isBreakSegment(segments[segmentIndex + 1])) {
+        segmentIndex += 1;
       }
-      const breakMinutes = segments[position].endTime - startTime;
+      const breakMinutes = segments[segmentIndex].endTime - startTime;
       if (breakMinutes > longestBreakMinutes) {
         longestBreakMinutes = breakMinutes;
       }

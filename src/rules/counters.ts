@@ -24,7 +24,7 @@ import {copyPeriod} from './periods';
 import type {RestHistory} from './restHistory';
 import {createWindow} from './restWindow';
 import {sumMinutes} from './segmentSums';
-import type {ComplianceStatus, DrivingCounter} from './types';
+import type {ComplianceStatus, DrivingCounter} from './statusTypes';
 import {measureWeek} from './weeklyDriving';
 import {findUnsettledCompensations} from './weeklyRestCompensation';
 import {findFailedPairs, isRegularWeeklyRest} from './weeklyRestShort';

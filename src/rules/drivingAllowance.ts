@@ -6,7 +6,8 @@ import {getCounters} from './counters';
 import type {Counters} from './counters';
 import {buildRecordedHistory} from './restHistory';
 import type {RestHistory} from './restHistory';
-import type {DrivingLimit, RuleName} from './types';
+import type {DrivingLimit} from './statusTypes';
+import type {RuleName} from './warningTypes';
 import {getWarningId} from './warningDraft';
 import type {WarningDraft} from './warningDraft';
 

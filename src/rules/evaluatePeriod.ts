@@ -4,7 +4,7 @@ import {collectRests} from './classifiedRests';
 import {collectWarnings} from './findWarnings';
 import {buildMonthIndices} from './monthIndices';
 import {collectNotices} from './notices';
-import type {PeriodEvaluation} from './types';
+import type {PeriodEvaluation} from './restTypes';
 
 /**
  * The warnings and notices that occur in `period`, and the rests that overlap it. `timeline` must

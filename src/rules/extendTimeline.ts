@@ -6,7 +6,7 @@ import {buildLatestIndex, createAssumedSegment, isRestActivity} from './activity
 import {isRestingAtDataEnd} from './classifiedRests';
 import {getCounters} from './counters';
 import {buildRecordedHistory} from './restHistory';
-import type {AssumedActivity} from './types';
+import type {AssumedActivity} from './planTypes';
 
 /** Ends any out-of-scope condition at the data end, so that assumed driving counts as driving. */
 function closeConditions({conditions, dataEndTime}: Timeline): SpecificCondition[] {

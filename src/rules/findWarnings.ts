@@ -3,7 +3,7 @@ import type {Period, Timeline} from '../timeline/types';
 import {checkRules} from './checkRules';
 import {buildMonthIndices} from './monthIndices';
 import type {MonthIndex} from './monthIndices';
-import type {RuleWarning} from './types';
+import type {RuleWarning} from './warningTypes';
 import {compareWarnings, completeWarning} from './warningDraft';
 
 /** Takes each warning from the month that holds the last recorded minute of its period. */

@@ -13,7 +13,7 @@ import {
   REDUCED_WEEKLY_REST_MINUTES,
 } from './limits';
 import {getRestInProgress} from './restInProgress';
-import type {ComplianceStatus, IncompleteValues} from './types';
+import type {ComplianceStatus, IncompleteValues} from './statusTypes';
 
 function findIncompleteValues(
   {history, counters}: DrivingAllowance,

@@ -3,7 +3,7 @@ import {getOverlapMinutes} from '../timeline/time';
 import type {Period, Timeline} from '../timeline/types';
 import {buildActivityIndex, selectMonthIndex} from './activityIndex';
 import {getEvaluationPeriod, getUtcMonth} from './evaluationPeriod';
-import type {LegalWeek} from './types';
+import type {LegalWeek} from './restTypes';
 import {listWeekStarts, measureWeek} from './weeklyDriving';
 
 /** The UTC weeks that overlap `period`. `timeline` must include `getEvaluationPeriod(period)`. */

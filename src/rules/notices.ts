@@ -16,7 +16,8 @@ import {
 } from './limits';
 import type {MonthIndex} from './monthIndices';
 import {copyPeriod, intersectPeriods, sumDurations} from './periods';
-import type {ClassifiedRest, NoticeKind, RuleNotice} from './types';
+import type {ClassifiedRest} from './restTypes';
+import type {NoticeKind, RuleNotice} from './warningTypes';
 
 /** Only the start of a longer rest is examined, since its end can lie outside the loaded part. */
 const MAX_NOTICE_MINUTES = 4 * MINUTES_PER_WEEK;
@@ -100,8 +101,8 @@ function findBreakNotice(
 export function collectNotices(monthIndices: MonthIndex[], rests: ClassifiedRest[]): RuleNotice[] {
   const breakNotices = monthIndices.flatMap(({month, index}) =>
     findDrivingPeriods(index, month)
-      .map((period, position, periods) =>
-        findBreakNotice(index, period, periods[position + 1]?.drivingMinutes ?? 0),
+      .map((period, periodIndex, periods) =>
+        findBreakNotice(index, period, periods[periodIndex + 1]?.drivingMinutes ?? 0),
       )
       .filter(notice => notice !== null && containsTime(month, notice.occurrenceTime)),
   );

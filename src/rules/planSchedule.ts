@@ -12,7 +12,8 @@ import {
   REGULAR_WEEKLY_REST_MINUTES,
 } from './limits';
 import {buildPlanStartIndex} from './projectWarnings';
-import type {DrivingLimit, DrivingPlan, RestStep, Schedule, ScheduleStep} from './types';
+import type {DrivingPlan, RestStep, Schedule, ScheduleStep} from './planTypes';
+import type {DrivingLimit} from './statusTypes';
 import {isRegularWeeklyRest} from './weeklyRestShort';
 
 /** The shortest stint for which a driver sets off. */

@@ -5,7 +5,8 @@ import {getCounters} from './counters';
 import {checkAppendedDriving} from './drivingAllowance';
 import {extendTimeline} from './extendTimeline';
 import {buildRecordedHistory} from './restHistory';
-import type {DrivingPlan, RuleWarning} from './types';
+import type {DrivingPlan} from './planTypes';
+import type {RuleWarning} from './warningTypes';
 import {compareWarnings, completeWarning, getWarningId} from './warningDraft';
 import type {WarningDraft} from './warningDraft';
 

@@ -14,14 +14,14 @@ import {
 import {sumOverlapMinutes} from './periods';
 import {buildPaddedHistory} from './restHistory';
 import type {Rest} from './restWindow';
-import type {RestInProgress} from './types';
+import type {RestInProgress} from './statusTypes';
 
 function findFullBreakTime(index: ActivityIndex): EpochMinute {
   const {segments, range} = index;
   let startTime = range.endTime;
-  let position = findFirstIndexEndingAfter(segments, startTime - 1);
-  for (; segments[position] && isBreakSegment(segments[position]); position--) {
-    startTime = segments[position].startTime;
+  let segmentIndex = findFirstIndexEndingAfter(segments, startTime - 1);
+  for (; segments[segmentIndex] && isBreakSegment(segments[segmentIndex]); segmentIndex--) {
+    startTime = segments[segmentIndex].startTime;
   }
   const period = findLastDrivingPeriod(index);
   const isOpen = period !== undefined && (period.fullBreak?.startTime ?? startTime) === startTime;

@@ -12,7 +12,7 @@ import {
   SPLIT_REST_FIRST_PART_MINUTES,
 } from './limits';
 import {sumOverlapMinutes} from './periods';
-import type {DailyRestKind} from './types';
+import type {DailyRestKind} from './restTypes';
 
 /** A daily or weekly rest: one rest run, or the runs of a ferry group. */
 export interface Rest extends Period {

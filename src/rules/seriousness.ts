@@ -12,7 +12,7 @@ import {
   REGULAR_DAILY_REST_MINUTES,
   REGULAR_WEEKLY_REST_MINUTES,
 } from './limits';
-import type {RuleName, Seriousness} from './types';
+import type {RuleName, Seriousness} from './warningTypes';
 
 const CATEGORIES: Seriousness[] = ['minor', 'serious', 'verySerious', 'mostSerious'];
 

@@ -3,7 +3,7 @@ import {MAX_OCCURRENCE_LEAD_MINUTES} from './evaluationPeriod';
 import {intersectPeriods} from './periods';
 import {sumMinutes} from './segmentSums';
 import {getSeriousness} from './seriousness';
-import type {RuleName, RuleWarning, WarningBase, WarningDetails} from './types';
+import type {RuleName, RuleWarning, WarningBase, WarningDetails} from './warningTypes';
 
 type MeasuredFields =
   'period' | 'excessPeriod' | 'actualMinutes' | 'limitMinutes' | 'isProvisional';

@@ -5,7 +5,7 @@ import type {ActivityIndex} from './activityIndex';
 import {MAX_FORTNIGHT_DRIVING_MINUTES, MAX_WEEKLY_DRIVING_MINUTES} from './limits';
 import {isInside} from './periods';
 import {findExcessPeriod, sumMinutes} from './segmentSums';
-import type {LegalWeek} from './types';
+import type {LegalWeek} from './restTypes';
 import type {WarningDraft} from './warningDraft';
 
 /** The Mondays of the UTC weeks that overlap `period`. */

@@ -10,7 +10,7 @@ import {
 import {copyPeriod, sumOverlapMinutes} from './periods';
 import type {RestHistory} from './restHistory';
 import type {Rest} from './restWindow';
-import type {Compensation} from './types';
+import type {Compensation} from './restTypes';
 import type {WarningDraft} from './warningDraft';
 import {findFailedPairs, isRegularWeeklyRest} from './weeklyRestShort';
 

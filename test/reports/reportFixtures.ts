@@ -10,10 +10,10 @@ import type {ActivityEntry, CardOptions} from '../support/cardBuilder/types';
 import {createImportContext, importCard} from '../support/testDatabase';
 import {createTestFormatter} from '../support/testFormatter';
 
-export const JUNE: DateRange = {firstDate: '2026-06-01', lastDate: '2026-06-30'};
+const JUNE: DateRange = {firstDate: '2026-06-01', lastDate: '2026-06-30'};
 
 /** 24 hours: 15 min of work, 8 h of driving around a break of 45 min, and 15 h of rest. */
-export const LAWFUL_DAY: ActivityEntry[] = [
+const LAWFUL_DAY: ActivityEntry[] = [
   ['work', 15],
   ['driving', 240],
   ['break', 45],

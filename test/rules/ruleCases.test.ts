@@ -2,7 +2,8 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
-import type {ComplianceStatus, RuleWarning} from '../../src/rules/types';
+import type {ComplianceStatus} from '../../src/rules/statusTypes';
+import type {RuleWarning} from '../../src/rules/warningTypes';
 import {parseTime} from '../support/times';
 import {createTimeline, findAllWarnings} from './scenario';
 import type {Entry} from './scenario';

@@ -1,7 +1,7 @@
 import {explainWarning, listWarningNotes} from '../../src/components/warnings/warningTexts';
 import {createFormatter, type Formatter} from '../../src/i18n/formatter';
 import {createI18n} from '../../src/i18n/i18n';
-import type {RuleName} from '../../src/rules/types';
+import type {RuleName} from '../../src/rules/warningTypes';
 import {
   createFullDays,
   createReducedDays,

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {Compensation} from '../../rules/types';
+import type {Compensation} from '../../rules/restTypes';
 import {Banner} from '../Banner';
 import {formatWarningTime} from '../warnings/warningTexts';
 

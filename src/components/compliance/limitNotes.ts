@@ -1,6 +1,6 @@
 import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES} from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {formatUpperBound} from './upperBound';
 
 /** What the allowed driving depends on: an extension, a reduction, a crew or missing history. */

@@ -1,5 +1,5 @@
 /** Decides whether a status, which is always from the past, still applies at the phone's time. */
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {MINUTES_PER_DAY} from '../../timeline/time';
 import type {EpochMinute} from '../../timeline/types';
 

@@ -5,7 +5,7 @@ import {
   REGULAR_WEEKLY_REST_MINUTES,
   SPLIT_REST_FIRST_PART_MINUTES,
 } from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import type {Tone} from '../../theme/tokens';
 import type {EpochMinute} from '../../timeline/types';
 import type {IconName} from '../Icon';

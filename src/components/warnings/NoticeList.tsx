@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {RuleNotice} from '../../rules/types';
+import type {RuleNotice} from '../../rules/warningTypes';
 import {Banner} from '../Banner';
 import {formatWarningPeriod} from './warningTexts';
 

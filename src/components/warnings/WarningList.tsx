@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {RuleWarning} from '../../rules/types';
+import type {RuleWarning} from '../../rules/warningTypes';
 import {getLocalDate} from '../../timeline/localDates';
 import type {LocalDate} from '../../timeline/types';
 import {Banner} from '../Banner';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useFormatter} from '../../hooks/useFormatter';
 import {useGetWarningContextQuery} from '../../redux/dashboardApi';
-import type {RuleWarning} from '../../rules/types';
+import type {RuleWarning} from '../../rules/warningTypes';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {RADII, SPACING} from '../../theme/tokens';
 import {AppText} from '../AppText';

@@ -1,7 +1,11 @@
 /** Puts a warning into a driver's words. */
 import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES, REDUCED_DAILY_REST_MINUTES} from '../../rules/limits';
-import type {ContinuousDrivingDetails, DailyRestDetails, RuleWarning} from '../../rules/types';
+import type {
+  ContinuousDrivingDetails,
+  DailyRestDetails,
+  RuleWarning,
+} from '../../rules/warningTypes';
 import {getLocalDate} from '../../timeline/localDates';
 import {getDuration} from '../../timeline/time';
 import type {EpochMinute, Period} from '../../timeline/types';

@@ -1,7 +1,8 @@
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
 import {findWarnings} from '../../rules/findWarnings';
 import {getLegalWeeks, selectLegalWeek} from '../../rules/getLegalWeeks';
-import type {ClassifiedRest, LegalWeek, RuleWarning, WeeklyRestKind} from '../../rules/types';
+import type {ClassifiedRest, LegalWeek, WeeklyRestKind} from '../../rules/restTypes';
+import type {RuleWarning} from '../../rules/warningTypes';
 import type {SqlDatabase} from '../../services/types';
 import {isFortnightComplete} from '../../timeline/completeness';
 import {getMonthRange, getRangePeriod, getWeekRange} from '../../timeline/localDates';

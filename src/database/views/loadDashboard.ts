@@ -1,7 +1,8 @@
 import type {Activity} from '../../card/types';
 import {findWarnings} from '../../rules/findWarnings';
 import {getComplianceStatus} from '../../rules/getComplianceStatus';
-import type {ComplianceStatus, RuleWarning} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
+import type {RuleWarning} from '../../rules/warningTypes';
 import type {SqlDatabase} from '../../services/types';
 import {findLostPeriods} from '../../timeline/completeness';
 import {addDays, getPeriodRange, getRangePeriod} from '../../timeline/localDates';

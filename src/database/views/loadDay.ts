@@ -3,13 +3,8 @@ import {findFerryPeriods, findFerryTimes, findOutOfScopePeriods} from '../../rul
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
 import {getEvaluationPeriod} from '../../rules/evaluationPeriod';
 import {intersectPeriods} from '../../rules/periods';
-import type {
-  ClassifiedRest,
-  PeriodEvaluation,
-  RuleName,
-  RuleNotice,
-  RuleWarning,
-} from '../../rules/types';
+import type {ClassifiedRest, PeriodEvaluation} from '../../rules/restTypes';
+import type {RuleName, RuleNotice, RuleWarning} from '../../rules/warningTypes';
 import type {SqlDatabase} from '../../services/types';
 import {getRangePeriod} from '../../timeline/localDates';
 import {listCountries} from '../../timeline/records';

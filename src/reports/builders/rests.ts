@@ -1,6 +1,6 @@
 import type {Formatter} from '../../i18n/formatter';
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
-import type {ClassifiedRest, Compensation} from '../../rules/types';
+import type {ClassifiedRest, Compensation} from '../../rules/restTypes';
 import type {Tone} from '../../theme/tokens';
 import {getDuration} from '../../timeline/time';
 import type {EpochMinute} from '../../timeline/types';

@@ -1,6 +1,6 @@
 import type {Formatter} from '../../i18n/formatter';
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
-import type {RuleWarning, Seriousness} from '../../rules/types';
+import type {RuleWarning, Seriousness} from '../../rules/warningTypes';
 import {listUnknownTimeNotes} from '../notes';
 import {createRows, type ColumnDefinition} from '../tables';
 import type {Note, ReportContent, ReportSource} from '../types';

@@ -2,7 +2,7 @@ import type {Formatter} from '../../i18n/formatter';
 import {evaluatePeriod} from '../../rules/evaluatePeriod';
 import {getLegalWeeks, selectLegalWeek} from '../../rules/getLegalWeeks';
 import {MAX_FORTNIGHT_DRIVING_MINUTES, MAX_WEEKLY_DRIVING_MINUTES} from '../../rules/limits';
-import type {LegalWeek} from '../../rules/types';
+import type {LegalWeek} from '../../rules/restTypes';
 import {isFortnightComplete} from '../../timeline/completeness';
 import {
   getIsoWeekNumber,

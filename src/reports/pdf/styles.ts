@@ -2,7 +2,7 @@
 import {LIGHT_COLORS as COLORS, TONES} from '../../theme/tokens';
 
 /** A4 is 793.7 by 1122.5. A block as tall as the page would be followed by a blank page on iOS. */
-export const PAGE_WIDTH = 793;
+const PAGE_WIDTH = 793;
 export const PAGE_HEIGHT = 1110;
 export const PAGE_MARGIN = 48;
 export const PAGE_BOTTOM_MARGIN = 28;

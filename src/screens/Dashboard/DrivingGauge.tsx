@@ -4,7 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
 import {useFormatter} from '../../hooks/useFormatter';
 import {MAX_CONTINUOUS_DRIVING_MINUTES} from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {useTheme} from '../../theme/ThemeProvider';
 import {formatUpperBound} from '../../components/compliance/upperBound';
 

@@ -9,7 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {useFormatter} from '../../hooks/useFormatter';
 import type {Formatter} from '../../i18n/formatter';
 import {MAX_DAILY_DRIVING_MINUTES} from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {MIN_TOUCH_SIZE, SPACING} from '../../theme/tokens';
 import {formatUpperBound} from '../../components/compliance/upperBound';
 

@@ -9,7 +9,7 @@ import {Icon} from '../../components/Icon';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/formatter';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {SPACING} from '../../theme/tokens';
 import {RestDeadlineColumns} from './RestDeadlineColumns';
 

@@ -8,7 +8,7 @@ import type {CurrentVariant} from '../../components/compliance/overviewVariant';
 import {Icon} from '../../components/Icon';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {RADII, SPACING} from '../../theme/tokens';
 import {getLocalDate} from '../../timeline/localDates';

@@ -4,7 +4,7 @@ import {Button} from '../../components/Button';
 import {SectionHeader} from '../../components/SectionHeader';
 import {WarningList} from '../../components/warnings/WarningList';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {RuleWarning} from '../../rules/types';
+import type {RuleWarning} from '../../rules/warningTypes';
 import type {Period} from '../../timeline/types';
 
 const COLLAPSED_WARNING_COUNT = 3;

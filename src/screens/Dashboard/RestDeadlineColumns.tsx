@@ -6,7 +6,7 @@ import {describeRestDeadlines} from '../../components/compliance/restDeadlines';
 import {Icon} from '../../components/Icon';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {SPACING} from '../../theme/tokens';
 

@@ -8,7 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/formatter';
-import type {RestInProgress} from '../../rules/types';
+import type {RestInProgress} from '../../rules/statusTypes';
 import {SPACING} from '../../theme/tokens';
 import type {EpochMinute} from '../../timeline/types';
 

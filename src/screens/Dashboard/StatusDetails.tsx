@@ -5,7 +5,7 @@ import {ListGroup} from '../../components/ListGroup';
 import {formatWarningTime} from '../../components/warnings/warningTexts';
 import {useFormatter} from '../../hooks/useFormatter';
 import {MAX_EXTENSION_COUNT, MAX_REDUCTION_COUNT} from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {formatUpperBound} from '../../components/compliance/upperBound';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {DayEntry, DayView} from '../../database/views/loadDay';
 import {getTimeZoneCity, type Formatter} from '../../i18n/formatter';
-import type {ClassifiedRest} from '../../rules/types';
+import type {ClassifiedRest} from '../../rules/restTypes';
 
 /** The activity, or the classification of the rest that a recorded break belongs to. */
 export function getEntryTitle({t}: Formatter, {activity, category, rest}: DayEntry): string {

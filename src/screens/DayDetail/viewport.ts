@@ -11,7 +11,7 @@ function createViewport(startTime: EpochMinute, minutes: number, day: Period): P
 }
 
 /** The time at `fraction` (0 to 1) of `period`. */
-export function interpolateTime(period: Period, fraction: number): EpochMinute {
+function interpolateTime(period: Period, fraction: number): EpochMinute {
   return period.startTime + fraction * getDuration(period);
 }
 

@@ -5,7 +5,7 @@ import {ListGroup} from '../../components/ListGroup';
 import {ListRow} from '../../components/ListRow';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {AssumedActivity} from '../../rules/types';
+import type {AssumedActivity} from '../../rules/planTypes';
 import {useTheme} from '../../theme/ThemeProvider';
 import {SPACING} from '../../theme/tokens';
 

@@ -7,7 +7,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {formatWarningSummary, formatWarningTitle} from '../../components/warnings/warningTexts';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
-import type {DrivingPlan} from '../../rules/types';
+import type {DrivingPlan} from '../../rules/planTypes';
 import type {Timeline} from '../../timeline/types';
 import {evaluatePlan} from './restPlan';
 import {ScheduleCard} from './ScheduleCard';

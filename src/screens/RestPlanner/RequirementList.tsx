@@ -12,7 +12,7 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useFormatter} from '../../hooks/useFormatter';
 import {capitalizeText} from '../../i18n/formatter';
 import {FULL_BREAK_MINUTES} from '../../rules/limits';
-import type {ComplianceStatus} from '../../rules/types';
+import type {ComplianceStatus} from '../../rules/statusTypes';
 import {RequirementRow} from './RequirementRow';
 
 /** Says so if driving ends before the next break, which would otherwise look like the limit. */

@@ -4,13 +4,9 @@ import {endInterruptedRest, extendTimeline} from '../../rules/extendTimeline';
 import {getComplianceStatus} from '../../rules/getComplianceStatus';
 import {planSchedule} from '../../rules/planSchedule';
 import {projectWarnings} from '../../rules/projectWarnings';
-import type {
-  AssumedActivity,
-  ComplianceStatus,
-  DrivingPlan,
-  RuleWarning,
-  Schedule,
-} from '../../rules/types';
+import type {AssumedActivity, DrivingPlan, Schedule} from '../../rules/planTypes';
+import type {ComplianceStatus} from '../../rules/statusTypes';
+import type {RuleWarning} from '../../rules/warningTypes';
 import type {EpochMinute, Timeline} from '../../timeline/types';
 
 const ASSUMED_ACTIVITIES: Record<Activity, AssumedActivity> = {

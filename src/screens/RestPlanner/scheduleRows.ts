@@ -1,6 +1,6 @@
 /** Words the steps of a schedule and its arrival. */
 import type {Formatter} from '../../i18n/formatter';
-import type {ScheduleStep} from '../../rules/types';
+import type {ScheduleStep} from '../../rules/planTypes';
 import {getDuration} from '../../timeline/time';
 import type {ActivityCategory} from '../../timeline/totals';
 import type {EpochMinute} from '../../timeline/types';

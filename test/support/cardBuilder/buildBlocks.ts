@@ -30,7 +30,7 @@ export const DEFAULT_IDENTIFICATION: CardIdentification = {
   issueSeconds: Date.parse('2024-06-14T00:00:00Z') / 1000,
   expirySeconds: Date.parse('2029-06-13T23:59:59Z') / 1000,
 };
-export const DEFAULT_BUFFER_BYTES = 13_776;
+const DEFAULT_BUFFER_BYTES = 13_776;
 
 const DEFAULT_START_TIME = '2026-03-02T06:00:00Z';
 const DEFAULT_ACTIVITIES: ActivityEntry[] = [
