@@ -78,9 +78,17 @@ describe('importing many files', () => {
   it('keeps the active holder after a batch with several holders', async () => {
     await importMixedArchive();
 
-    await pressControl('Open Dashboard');
+    await pressControl('Back');
 
     expect(screen.getByRole('button', {name: /Card holder: Marta Driver1/})).toBeOnTheScreen();
+  });
+
+  it('leads from a batch with several holders to the list of who needs attention', async () => {
+    await importMixedArchive();
+
+    await pressControl('Card holders');
+
+    expect(screen.getByText(/Need attention/)).toBeOnTheScreen();
   });
 
   it('shows which file is being imported', async () => {

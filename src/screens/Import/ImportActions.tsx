@@ -7,11 +7,11 @@ import {cancelImport} from '../../redux/importThunks';
 
 interface Props {
   /** Omitted unless the screen lists a batch with a card holder. */
-  onOpenDashboard?: () => void;
+  nextStep?: {label: string; onPress: () => void};
   onChooseFiles: () => void;
 }
 
-export function ImportActions({onOpenDashboard, onChooseFiles}: Props): ReactElement {
+export function ImportActions({nextStep, onChooseFiles}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const batchStatus = useAppSelector(state => state.import.batchStatus);
@@ -30,11 +30,11 @@ export function ImportActions({onOpenDashboard, onChooseFiles}: Props): ReactEle
   return (
     <>
       {pickerStatus === 'failed' && <Banner tone="error" message={t('import.pickerFailed')} />}
-      {onOpenDashboard && <Button label={t('common.openDashboard')} onPress={onOpenDashboard} />}
+      {nextStep && <Button {...nextStep} />}
       <Button
-        variant={onOpenDashboard ? 'secondary' : 'primary'}
+        variant={nextStep ? 'secondary' : 'primary'}
         icon="folder-open-outline"
-        label={onOpenDashboard ? t('import.importMore') : t('import.chooseFiles')}
+        label={nextStep ? t('import.importMore') : t('import.chooseFiles')}
         isBusy={pickerStatus === 'open'}
         onPress={onChooseFiles}
       />

@@ -57,10 +57,15 @@ export function ImportScreen({navigation, route}: RootScreenProps<'Import'>): Re
     }
   }, [dispatch, hasUnseenResults, isBatch, isFocused, results]);
 
-  const offersDashboard = isBatch && results.some(result => result.status !== 'rejected');
+  const holderCount = listResultHolderIds(results).length;
+  // After several drivers' files, the next question is who needs attention.
+  const nextStep =
+    holderCount > 1
+      ? {label: t('settings.cardHolders'), onPress: () => navigation.replace('CardHolders')}
+      : {label: t('common.openDashboard'), onPress: () => openDashboard(results)};
   const footer = (
     <ImportActions
-      onOpenDashboard={offersDashboard ? () => openDashboard(results) : undefined}
+      nextStep={isBatch && holderCount > 0 ? nextStep : undefined}
       onChooseFiles={chooseFiles}
     />
   );
