@@ -63,16 +63,15 @@ function findLastPlausibleDay(
   if (latestDay - previousDay <= MAX_LEAD_DAYS.notAtMidnight) {
     return latestDay;
   }
+  const earlierDays = sortedDays.subarray(0, sortedDays.indexOf(latestDay));
+  const previousPlausibleDay = findLastPlausibleDay(earlierDays, recordsByApplication, evidence);
   const maxLeadDays = getMaxLeadDays(latestDay, recordsByApplication, expirySeconds);
   const isSupported =
-    latestDay - previousDay <= maxLeadDays ||
+    latestDay - previousPlausibleDay <= maxLeadDays ||
     vehicleUses.some(
       use => Math.abs(Math.floor(use.firstUseSeconds / SECONDS_PER_DAY) - latestDay) <= maxLeadDays,
     );
-  const earlierDays = sortedDays.subarray(0, sortedDays.indexOf(latestDay));
-  return isSupported
-    ? latestDay
-    : findLastPlausibleDay(earlierDays, recordsByApplication, evidence);
+  return isSupported ? latestDay : previousPlausibleDay;
 }
 
 /** Returns each application's records without those whose date is implausible. */

@@ -48,6 +48,10 @@ describe('skipped dates', () => {
     expect([getDayIndexes(card), card.damage]).toEqual([[0, 1, 2], IMPLAUSIBLE_DATE]);
   });
 
+  test('two records that are years ahead and close to each other', () => {
+    expect(getDayIndexes(parseDays([0, 2476, 1, 2491, 2]))).toEqual([0, 1, 2]);
+  });
+
   test('a newest record 2 months ahead, after the expiry of the card', () => {
     const identification = {expirySeconds: FIRST_SECONDS + 10 * 86_400};
     expect(getDayIndexes(parseDays([0, 1, 60], {identification}))).toEqual([0, 1]);
