@@ -1,6 +1,7 @@
 /** Calendar dates in the display time zone. Weeks start on Monday. */
 import moment from 'moment-timezone';
 import {
+  containsTime,
   convertMillisecondsToTime,
   getEpochDay,
   getUtcWeekStart,
@@ -17,26 +18,39 @@ function getUtcDate(time: EpochMinute): LocalDate {
   return new Date(time * MILLISECONDS_PER_MINUTE).toISOString().slice(0, 10);
 }
 
-const zonesByName = new Map<string, moment.MomentZone | null>();
-
-/** moment normalises the name on each look-up, and a report needs thousands of offsets. */
-function findZone(timeZone: string): moment.MomentZone | null {
-  const zone = zonesByName.get(timeZone) ?? moment.tz.zone(timeZone);
-  zonesByName.set(timeZone, zone);
-  return zone;
+/** A period in which a zone's offset does not change. */
+interface OffsetPeriod extends Period {
+  timeZone: string;
+  offsetMinutes: number;
 }
 
+function findOffsetPeriod(time: EpochMinute, timeZone: string): OffsetPeriod {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`Unknown timeZone "${timeZone}"`);
+  }
+  const index = zone.untils.findIndex(until => time * MILLISECONDS_PER_MINUTE < until);
+  return {
+    timeZone,
+    startTime: (zone.untils[index - 1] ?? -Infinity) / MILLISECONDS_PER_MINUTE,
+    endTime: zone.untils[index] / MILLISECONDS_PER_MINUTE,
+    offsetMinutes: 0 - zone.offsets[index],
+  };
+}
+
+/** A report needs thousands of offsets, nearly all from the same period as the one before. */
+let lastOffsetPeriod: OffsetPeriod | undefined;
+
 export function isKnownTimeZone(timeZone: string): boolean {
-  return findZone(timeZone) !== null;
+  return moment.tz.zone(timeZone) !== null;
 }
 
 /** Minutes that `timeZone` is ahead of UTC at `time`. */
 export function getUtcOffsetMinutes(time: EpochMinute, timeZone: string): number {
-  const zone = findZone(timeZone);
-  if (!zone) {
-    throw new Error(`Unknown timeZone "${timeZone}"`);
+  if (lastOffsetPeriod?.timeZone !== timeZone || !containsTime(lastOffsetPeriod, time)) {
+    lastOffsetPeriod = findOffsetPeriod(time, timeZone);
   }
-  return 0 - zone.utcOffset(time * MILLISECONDS_PER_MINUTE);
+  return lastOffsetPeriod.offsetMinutes;
 }
 
 export function getLocalDate(time: EpochMinute, timeZone: string): LocalDate {
