@@ -1,10 +1,11 @@
 import {Suspense, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
+import {StyleSheet, View} from 'react-native';
 import {ErrorState} from '../components/ErrorState';
 import {Screen, ScreenScrollView} from '../components/Screen';
 import {Skeleton} from '../components/Skeleton';
 
-const SKELETON_HEIGHTS = [64, 160, 280];
+const SKELETON_HEIGHTS = [220, 280, 160];
 
 function ErrorScreen({resetErrorBoundary}: FallbackProps): ReactElement {
   return (
@@ -16,7 +17,7 @@ function ErrorScreen({resetErrorBoundary}: FallbackProps): ReactElement {
 
 export function LoadingScreen(): ReactElement {
   return (
-    <Screen>
+    <Screen header={<View style={styles.headerSpace} />}>
       <ScreenScrollView>
         <Skeleton cardHeights={SKELETON_HEIGHTS} />
       </ScreenScrollView>
@@ -37,3 +38,7 @@ export function ScreenBoundary({children}: {children: ReactNode}): ReactElement 
 export function renderScreenBoundary({children}: {children: ReactNode}): ReactElement {
   return <ScreenBoundary>{children}</ScreenBoundary>;
 }
+
+const styles = StyleSheet.create({
+  headerSpace: {height: 64},
+});

@@ -1,24 +1,12 @@
 import {createSampleFiles} from '../../dev/samples/createSampleFiles';
-import {findWarnings} from '../../src/rules/findWarnings';
-import {getComplianceStatus} from '../../src/rules/getComplianceStatus';
-import {buildTimeline, getCoveredPeriod} from '../../src/timeline/buildTimeline';
+import {analyzeCard} from '../support/analyzeCard';
 import {parseCard} from './fixtures';
 
 function evaluateCard(bytes: Uint8Array) {
-  const {days, conditions} = parseCard(bytes);
-  const period = getCoveredPeriod(days) ?? {startTime: 0, endTime: 0};
-  const timeline = buildTimeline(
-    days.map(day => ({...day, cardRank: 0})),
-    conditions,
-    {
-      dataStartTime: period.startTime,
-      dataEndTime: period.endTime,
-      completeSinceTime: period.startTime,
-    },
-  );
+  const {warnings, status} = analyzeCard(parseCard(bytes));
   return {
-    rules: findWarnings(timeline, period).map(warning => warning.rule),
-    drivingAllowedMinutes: getComplianceStatus(timeline).drivingAllowedMinutes,
+    rules: warnings.map(warning => warning.rule),
+    drivingAllowedMinutes: status.drivingAllowedMinutes,
   };
 }
 
